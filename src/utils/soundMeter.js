@@ -1,0 +1,83 @@
+import { clamp, mean } from "./numbers.js";
+import { SOUND_DB, WINDOW_MS, createPowerWindows, toDecibels } from "./soundLevel.js";
+
+export const BAR_COUNT = 50;
+
+const WINDOWS_PER_BAR = 200 / WINDOW_MS;
+const CLIPPED_SAMPLE = 0.99;
+const CLIPPING_HOLD_MS = 2000;
+
+const COMPARISONS = [
+    { belowDb: 35, words: "Like a whisper" },
+    { belowDb: 45, words: "Like a library" },
+    { belowDb: 55, words: "Like a quiet office" },
+    { belowDb: 65, words: "Like a conversation" },
+    { belowDb: 75, words: "Like a vacuum cleaner" },
+    { belowDb: 85, words: "Like a busy road" },
+    { belowDb: 95, words: "Like a lawnmower" },
+    { belowDb: 105, words: "Like a nightclub" },
+    { belowDb: 115, words: "Like a rock concert" },
+    { belowDb: Infinity, words: "Like a siren close by" }
+];
+
+/** A familiar sound that is about this loud. */
+export const everydayComparison = (db) =>
+    COMPARISONS.find(({ belowDb }) => Math.round(db) < belowDb).words;
+
+const isClipped = (samples) => {
+    const limit = CLIPPED_SAMPLE ** 2;
+    for (let i = 0, count = samples.length; i < count; i++) {
+        const sample = samples[i];
+        if (sample * sample >= limit && Number.isFinite(sample)) return true;
+    }
+    return false;
+};
+
+/** Turns microphone buffers into a reading, its peak and 10 s of bars. Keeps no audio. */
+export const createSoundMeter = () => {
+    const powersIn = createPowerWindows();
+    const bars = [];
+    let barPowers = [];
+    let peakDb = null;
+    let msSinceClipping = Infinity;
+
+    const finishBar = () => {
+        const db = toDecibels(mean(barPowers));
+        barPowers = [];
+        peakDb = Math.max(peakDb ?? db, db);
+        bars.push(db);
+        if (bars.length > BAR_COUNT) bars.shift();
+    };
+
+    /** @returns {boolean} Whether a new bar is complete. */
+    const hear = (buffer) => {
+        let hasNewBar = false;
+        for (const power of powersIn(buffer)) {
+            msSinceClipping += WINDOW_MS;
+            barPowers.push(power);
+            if (barPowers.length === WINDOWS_PER_BAR) {
+                finishBar();
+                hasNewBar = true;
+            }
+        }
+        if (isClipped(buffer.samples)) msSinceClipping = 0;
+        return hasNewBar;
+    };
+
+    const resetPeak = () => {
+        peakDb = null;
+    };
+
+    /** Levels are kept untrimmed, so a new trim moves the history and the peak too. */
+    const read = (trimDb = 0) => {
+        const shown = (db) => (db === null ? null : clamp(db + trimDb, SOUND_DB));
+        return {
+            db: shown(bars.at(-1) ?? null),
+            peakDb: shown(peakDb),
+            bars: bars.map(shown),
+            isClipping: msSinceClipping < CLIPPING_HOLD_MS
+        };
+    };
+
+    return { hear, resetPeak, read };
+};
