@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 
 import App from "@/App";
 
+import Workbench from "./panel/Workbench.js";
 import device from "./phone/device.js";
 import phone from "./phone/phone.js";
 import { setState } from "./phone/state.js";
@@ -10,6 +11,10 @@ import { setState } from "./phone/state.js";
 setState(globalThis.phoneAtStart ?? {});
 globalThis.phone = phone;
 
-const Root = () => <App device={device} />;
+const Root = () => (
+    <Workbench>
+        <App device={device} />
+    </Workbench>
+);
 
 registerRootComponent(Root);

@@ -26,5 +26,5 @@
 .scene-beam {
     position: absolute;
     inset: 0;
-    background: radial-gradient(circle, #fff3d633 10%, #fff3d655 35%, transparent 85%);
+    background: radial-gradient(circle, #ffe9b840, #ffe9b833 30%, transparent 85%);
 }
