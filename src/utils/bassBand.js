@@ -34,15 +34,12 @@ const createDownsampler = (step) => {
 
     return (samples) => {
         const total = carried.count + samples.length;
-        const averages = new Float32Array(Math.floor(total / step));
-        let sum = carried.sum;
+        const averages = new Float64Array(Math.floor(total / step));
+        let { sum } = carried;
         let i = 0;
 
-        for (
-            let n = 0, end = step - carried.count;
-            n < averages.length;
-            n++, end += step
-        ) {
+        for (let n = 0; n < averages.length; n++) {
+            const end = (n + 1) * step - carried.count;
             while (i < end) sum += samples[i++];
             // One broken sample would stay in the filters for good.
             averages[n] = Number.isFinite(sum) ? sum / step : 0;

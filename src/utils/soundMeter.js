@@ -1,5 +1,5 @@
 import { clamp, mean } from "./numbers.js";
-import { SOUND_DB, WINDOW_MS, createPowerWindows, toDecibels } from "./soundLevel.js";
+import { SOUND_DB, WINDOW_MS, createWindows, toDecibels } from "./soundLevel.js";
 
 export const BAR_COUNT = 50;
 
@@ -24,18 +24,9 @@ const COMPARISONS = [
 export const everydayComparison = (db) =>
     COMPARISONS.find(({ belowDb }) => Math.round(db) < belowDb).words;
 
-const isClipped = (samples) => {
-    const limit = CLIPPED_SAMPLE ** 2;
-    for (let i = 0, count = samples.length; i < count; i++) {
-        const sample = samples[i];
-        if (sample * sample >= limit && Number.isFinite(sample)) return true;
-    }
-    return false;
-};
-
 /** Turns microphone buffers into a reading, its peak and 10 s of bars. Keeps no audio. */
 export const createSoundMeter = () => {
-    const powersIn = createPowerWindows();
+    const windowsIn = createWindows();
     const bars = [];
     let barPowers = [];
     let peakDb = null;
@@ -52,15 +43,14 @@ export const createSoundMeter = () => {
     /** @returns {boolean} Whether a new bar is complete. */
     const hear = (buffer) => {
         let hasNewBar = false;
-        for (const power of powersIn(buffer)) {
-            msSinceClipping += WINDOW_MS;
+        for (const { power, peak } of windowsIn(buffer)) {
+            msSinceClipping = peak >= CLIPPED_SAMPLE ? 0 : msSinceClipping + WINDOW_MS;
             barPowers.push(power);
             if (barPowers.length === WINDOWS_PER_BAR) {
                 finishBar();
                 hasNewBar = true;
             }
         }
-        if (isClipped(buffer.samples)) msSinceClipping = 0;
         return hasNewBar;
     };
 

@@ -1,56 +1,29 @@
 import { createBassBand } from "./bassBand.js";
 import { mean } from "./numbers.js";
-import { WINDOW_MS, createPowerWindows, toDecibels } from "./soundLevel.js";
+import { WINDOW_MS, createWindows, toDecibels } from "./soundLevel.js";
 
 /**
- * How far a window stands over the 1 s rolling mean, and over the window before it.
+ * A window's level, and how far that stands over the mean of the second before it.
  *
- * @typedef {{ riseDb: number, stepDb: number }} Rise
+ * @typedef {{ db: number, riseDb: number }} Rise
  */
 
 const MEAN_WINDOWS = 1000 / WINDOW_MS;
 
-/** A microphone fades in as it opens, and its first window may be part silence. */
-const SETTLING_WINDOWS = 4;
-
-/** Under the smallest step of 16-bit audio. */
-const SILENCE_DB = 0;
-
-const NO_RISE = { riseDb: 0, stepDb: 0 };
+/** Under the smallest step of 16-bit audio. It gives silence a level to average. */
+const SILENT_POWER = 1e-10;
 
 const createRollingRise = () => {
     const levels = [];
-    let heard = 0;
 
-    return (power) => {
-        const db = Math.max(SILENCE_DB, toDecibels(power));
-        if (++heard <= SETTLING_WINDOWS) {
-            levels.push(db);
-            levels.fill(Math.max(...levels));
-            return NO_RISE;
-        }
+    return ({ power, offset }) => {
+        // A window's offset is rumble too deep to hear, whose swells would pass for beats.
+        const db = toDecibels(Math.max(SILENT_POWER, power - offset ** 2));
+        const riseDb = levels.length > 0 ? db - mean(levels) : 0;
 
-        const rise = { riseDb: db - mean(levels), stepDb: db - levels.at(-1) };
         levels.push(db);
         if (levels.length > MEAN_WINDOWS) levels.shift();
-        return rise;
-    };
-};
-
-/**
- * Digital silence before any sound, or after a second of unbroken sound, is the microphone
- * dropping out: in the mean, it would make a beat of the room's return. Silence between
- * short sounds is a noise gate closing between beats, and counts.
- */
-const createDropoutCheck = () => {
-    let soundWindows = Infinity;
-    let wasSilent = true;
-
-    return (power) => {
-        const isSilent = toDecibels(power) < SILENCE_DB;
-        if (!isSilent) soundWindows = wasSilent ? 1 : soundWindows + 1;
-        wasSilent = isSilent;
-        return isSilent && soundWindows >= MEAN_WINDOWS;
+        return { db, riseDb };
     };
 };
 
@@ -61,18 +34,16 @@ const createDropoutCheck = () => {
  */
 export const createSoundRises = (sampleRate) => {
     const bassOf = createBassBand(sampleRate);
-    const overallPowersIn = createPowerWindows();
-    const bassPowersIn = createPowerWindows();
+    const overallWindowsIn = createWindows();
+    const bassWindowsIn = createWindows();
     const overallRise = createRollingRise();
     const bassRise = createRollingRise();
-    const isDropout = createDropoutCheck();
 
     return (samples) => {
-        const bassPowers = bassPowersIn(bassOf(samples));
-        return overallPowersIn({ samples, sampleRate }).map((power, i) =>
-            isDropout(power)
-                ? { overall: NO_RISE, bass: NO_RISE }
-                : { overall: overallRise(power), bass: bassRise(bassPowers[i]) }
-        );
+        const bassWindows = bassWindowsIn(bassOf(samples));
+        return overallWindowsIn({ samples, sampleRate }).map((overallWindow, i) => ({
+            overall: overallRise(overallWindow),
+            bass: bassRise(bassWindows[i])
+        }));
     };
 };
