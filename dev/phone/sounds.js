@@ -9,11 +9,11 @@ export const whiteNoise = ({ seed = 1 } = {}) => {
     return () => (uniform() - 0.5) * Math.sqrt(12);
 };
 
-/** Equal power in every octave from 20 Hz up: low-passed noises, two octaves apart. */
-export const pinkNoise = ({ sampleRate, seed = 1 }) => {
+/** Equal power in every octave from `lowestHz` up: low-passed noises, layered. */
+export const pinkNoise = ({ sampleRate, seed = 1, lowestHz = 20 }) => {
     const white = whiteNoise({ seed });
     const layers = [];
-    for (let cornerHz = 20; cornerHz < sampleRate; cornerHz *= 4) {
+    for (let cornerHz = lowestHz; cornerHz < sampleRate; cornerHz *= 4) {
         const memory = Math.exp((-2 * Math.PI * cornerHz) / sampleRate);
         layers.push({ memory, gain: Math.sqrt(1 - memory ** 2), value: white() });
     }
