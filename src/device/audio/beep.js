@@ -1,6 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 
 import beepFile from "../../../assets/beep.wav";
+import { inTurn } from "./inTurn";
 
 // Without this, each beep would pause the user's music.
 const MIXING = { interruptionMode: "mixWithOthers" };
@@ -13,15 +14,19 @@ export const forgetPlaybackMode = () => {
     inPlaybackMode = false;
 };
 
+const enterPlaybackMode = async () => {
+    if (inPlaybackMode) return;
+    // Only the first of these ends the microphone's quiet "measurement" mode.
+    await setAudioModeAsync({ ...MIXING, playsInSilentMode: false });
+    await setAudioModeAsync({ ...MIXING, playsInSilentMode: true });
+    inPlaybackMode = true;
+};
+
 export const playBeep = async () => {
-    if (!inPlaybackMode) {
-        // Only the first of these ends the microphone's quiet "measurement" mode.
-        await setAudioModeAsync({ ...MIXING, playsInSilentMode: false });
-        await setAudioModeAsync({ ...MIXING, playsInSilentMode: true });
-        inPlaybackMode = true;
-    }
+    await inTurn(enterPlaybackMode);
+    // A player stays at the end of its sound.
+    await player?.seekTo(0);
     // iOS would otherwise end the session after the beep, even under a live microphone.
     player ??= createAudioPlayer(beepFile, { keepAudioSessionActive: true });
-    await player.seekTo(0);
     player.play();
 };

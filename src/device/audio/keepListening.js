@@ -1,11 +1,7 @@
-import { createQueue } from "../support/promises";
+import { inTurn } from "./inTurn";
 
 // Ten missed buffers.
 const SILENCE_MS = 1000;
-
-// A stream cannot be stopped until it has started, and on iOS a late stop would end the
-// next stream's session too. So every opening and closing takes its turn.
-const inTurn = createQueue();
 
 /**
  * Keeps a microphone open. A phone call or a change of headset ends a stream without a

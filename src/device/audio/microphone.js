@@ -13,6 +13,7 @@ const firstChannel = ({ data, channels }) => {
 
 // The stream, never the recorder, which always writes a file.
 const open = async (onBuffer) => {
+    // eslint-disable-next-line import/namespace -- a native object, not a namespace
     const stream = new AudioModule.AudioStream(FORMAT);
     const subscription = stream.addListener("audioStreamBuffer", (event) =>
         // Android may not grant the rate that was asked for.
