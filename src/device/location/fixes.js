@@ -6,6 +6,8 @@ const fix = (altitudeM, accuracyM) => ({
     accuracyM: accuracyM > 0 ? accuracyM : null
 });
 
+export const NO_ALTITUDE = fix(null, null);
+
 /** Apple measures from sea level, and marks a missing altitude by a negative accuracy. */
 export const fromSeaLevelFix = ({ altitude, altitudeAccuracy }) => {
     const missing = !Number.isFinite(altitude) || altitudeAccuracy < 0;

@@ -2,7 +2,7 @@ import * as Location from "expo-location";
 import { Platform } from "react-native";
 
 import { bestEffort } from "../support/promises";
-import { fromEllipsoidFix, fromSeaLevelFix } from "./fixes";
+import { NO_ALTITUDE, fromEllipsoidFix, fromSeaLevelFix } from "./fixes";
 
 const OPTIONS = {
     accuracy: Location.Accuracy.Highest,
@@ -13,13 +13,13 @@ const OPTIONS = {
     mayShowUserSettingsDialog: false
 };
 
-// Removing a watch straight after it has started leaves the GPS running on iOS.
+const IS_IOS = Platform.OS === "ios";
 const SETTLE_MS = 500;
 
 // Location can be switched on or off from the shade, and no event says so.
 const RECHECK_MS = 2000;
 
-const fixOf = Platform.OS === "ios" ? fromSeaLevelFix : fromEllipsoidFix;
+const fixOf = IS_IOS ? fromSeaLevelFix : fromEllipsoidFix;
 
 const findObstacle = async () => {
     if (!(await Location.hasServicesEnabledAsync())) return "off";
@@ -29,13 +29,19 @@ const findObstacle = async () => {
         : null;
 };
 
+// Removing a watch straight after it has started leaves the GPS running on iOS. Android
+// must not wait, because its timers halt in the background.
+const onceRemovable = (subscription) =>
+    IS_IOS
+        ? new Promise((resolve) => setTimeout(resolve, SETTLE_MS, subscription))
+        : subscription;
+
 const watchFixes = (onFix, onFailure) => {
     let stopped = false;
     const receive = ({ coords }) => stopped || onFix(fixOf(coords));
     const fail = () => stopped || onFailure();
     const settled = Location.watchPositionAsync(OPTIONS, receive, fail).then(
-        (subscription) =>
-            new Promise((resolve) => setTimeout(resolve, SETTLE_MS, subscription))
+        onceRemovable
     );
     settled.catch(fail);
     return () => {
@@ -59,13 +65,13 @@ const watch = (onUpdate) => {
         const obstacle = await bestEffort(findObstacle());
         if (stopped) return;
         timer = setTimeout(check, RECHECK_MS);
-        if (!obstacle) {
-            stopFixes ??= watchFixes(onUpdate, dropFixes);
-        } else if (obstacle !== lastObstacle) {
-            dropFixes();
-            onUpdate({ status: obstacle });
-        }
+        if (obstacle) dropFixes();
+        else stopFixes ??= watchFixes(onUpdate, dropFixes);
+
+        if (obstacle === lastObstacle) return;
         lastObstacle = obstacle;
+        // Indoors, no fix may ever come to show that the obstacle has gone.
+        onUpdate(obstacle ? { status: obstacle } : NO_ALTITUDE);
     };
 
     check();
