@@ -4,7 +4,7 @@ import * as Location from "expo-location";
 import { DeviceMotion } from "expo-sensors";
 import { Linking, Platform } from "react-native";
 
-import { bestEffort } from "./support/promises";
+import { bestEffort, createQueue } from "./support/promises";
 
 const SYSTEM = {
     camera: {
@@ -49,8 +49,17 @@ const read = async (name) => {
     return !response || isWorthAsking(name, response) ? "undetermined" : response.status;
 };
 
+// Android pauses the app for any request, even a needless one, and that stops the tools.
+const askUnlessGranted = async ({ get, ask }) => {
+    const response = await get();
+    return response.status === "granted" ? response : ask();
+};
+
+// One prompt at a time: on iOS the altimeter needs two permissions at once.
+const inTurn = createQueue();
+
 const prompt = async (name) => {
-    const response = await bestEffort(SYSTEM[name].ask());
+    const response = await bestEffort(inTurn(() => askUnlessGranted(SYSTEM[name])));
     openPrompts.delete(name);
     if (response?.status === "granted") {
         justRefused.delete(name);
