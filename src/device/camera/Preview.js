@@ -13,7 +13,8 @@ const UNSEEN_SIZE = "640x480";
 const Preview = ({ ref, torch = false, torchOnly = false, onReady, onError }) => {
     const camera = useRef(null);
     const heldAs = useRef("portrait");
-    const [ready, setStatus] = useCameraStatus({ onReady, onError });
+    const [status, setStatus] = useCameraStatus({ onReady, onError });
+    const ready = status === "ready";
 
     useImperativeHandle(ref, () => ({
         capture: async () => {
@@ -21,6 +22,9 @@ const Preview = ({ ref, torch = false, torchOnly = false, onReady, onError }) =>
             return captureFrame(camera.current, heldAs.current);
         }
     }));
+
+    // Left mounted, a camera that was only slow or busy would open later, unused.
+    if (status === "failed") return null;
 
     return (
         // If this view were flattened, a style above could move the camera, which ends it.

@@ -16,9 +16,12 @@ const hasTorch = (track) => Boolean(track.getCapabilities?.().torch);
 // Not expo-camera's web view, which leaves the camera open if unmounted while starting.
 const Preview = ({ ref, torch = false, torchOnly = false, onReady, onError }) => {
     const videoRef = useRef(null);
-    const [ready, setStatus] = useCameraStatus({ onReady, onError });
+    const [status, setStatus] = useCameraStatus({ onReady, onError });
+    const ready = status === "ready";
+    const failed = status === "failed";
 
     useEffect(() => {
+        if (failed) return;
         const video = videoRef.current;
         let closed = false;
         const fail = () => closed || setStatus("failed");
@@ -35,7 +38,7 @@ const Preview = ({ ref, torch = false, torchOnly = false, onReady, onError }) =>
             closed = true;
             bestEffort(opening.then(closeStream));
         };
-    }, [torchOnly, setStatus]);
+    }, [failed, torchOnly, setStatus]);
 
     useEffect(() => {
         if (!ready) return;

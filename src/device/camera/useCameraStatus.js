@@ -9,7 +9,7 @@ const nextStatus = (status, event) => (status === "failed" ? status : event);
 /**
  * Turns a camera's events into at most one `onReady` and one `onError` per mount.
  *
- * @returns whether it is ready, and a function to call with "ready" or "failed"
+ * @returns "starting", "ready" or "failed", and a function to call with the last two
  */
 export const useCameraStatus = ({ onReady, onError }) => {
     const [status, setStatus] = useReducer(nextStatus, "starting");
@@ -24,5 +24,5 @@ export const useCameraStatus = ({ onReady, onError }) => {
         return () => clearTimeout(timer);
     }, [status]);
 
-    return [status === "ready", setStatus];
+    return [status, setStatus];
 };
