@@ -1,0 +1,12 @@
+export const fakeHaptics = () => {
+    const felt = [];
+    return {
+        felt,
+        modules: {
+            ExpoHaptics: {
+                selectionAsync: async () => felt.push("selection"),
+                notificationAsync: async (type) => felt.push(type)
+            }
+        }
+    };
+};
