@@ -9,7 +9,7 @@ const sampleRate = 48_000;
 const BUFFER_MS = 100;
 const BUFFER_LENGTH = (sampleRate * BUFFER_MS) / 1000;
 
-export const ROOM_DB = 52;
+const ROOM_DB = 52;
 const DRUMS_DB = 74;
 
 export const rmsOf = (decibels) => 10 ** ((decibels - toDecibels(1)) / 20);
