@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
+import { SIDES } from "@/utils/levelSides";
 import {
-    LEVEL_SIDES,
     MUSIC_SENSITIVITY,
     REACTION_MS,
     RULER_HEIGHT_M,
@@ -46,13 +46,13 @@ export const SETTING_FIELDS = {
 const Calibration = v.object(tiltUpTo(10));
 
 export const CALIBRATION_FIELDS = Object.fromEntries(
-    LEVEL_SIDES.map((side) => [side, Calibration])
+    Object.keys(SIDES).map((side) => [side, Calibration])
 );
 
 export const LevelReference = v.object({
     id: Id,
     createdAt: Time,
-    side: v.optional(v.picklist(LEVEL_SIDES), "flat"),
+    side: v.optional(v.picklist(Object.keys(SIDES)), "flat"),
     ...tiltUpTo(180)
 });
 

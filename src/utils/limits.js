@@ -9,6 +9,3 @@ export const SEA_LEVEL_HPA = { min: 850, max: 1100 };
 export const REACTION_MS = { min: 80, max: 2000 };
 
 export const SCREEN_COLORS = ["white", "red", "green", "blue"];
-
-/** The sides that a phone can rest on. */
-export const LEVEL_SIDES = ["flat", "faceDown", "bottom", "top", "left", "right"];

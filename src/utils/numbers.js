@@ -18,3 +18,5 @@ export const median = (values) => {
 /** The numbers from `start` up to, but not including, `end`. */
 export const range = (start, end, step = 1) =>
     Array.from({ length: Math.ceil((end - start) / step) }, (_, i) => start + i * step);
+
+export const roundTo = (value, decimals) => Number(value.toFixed(decimals));

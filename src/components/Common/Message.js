@@ -1,0 +1,54 @@
+import { StyleSheet, View } from "react-native";
+
+import { useTool } from "@/hooks/useTool";
+import { faded } from "@/theme";
+
+import Icon from "./Icon";
+import ListRow from "./ListRow";
+import Stage from "./Stage";
+import Text from "./Text";
+
+/** Says why there is nothing to show. It fills the screen's middle unless `compact`. */
+const Message = ({ icon, title, text, compact }) => {
+    const { tint } = useTool();
+    if (compact) {
+        return (
+            <ListRow
+                role="status"
+                icon={icon}
+                iconColor={tint}
+                title={title}
+                detail={text}
+            />
+        );
+    }
+
+    return (
+        <Stage role="status" style={styles.stage}>
+            <View style={[styles.disc, { backgroundColor: faded(tint, 0.13) }]}>
+                <Icon name={icon} size={52} color={tint} />
+            </View>
+            <Text centred variant="title">
+                {title}
+            </Text>
+            <Text centred muted style={styles.text}>
+                {text}
+            </Text>
+        </Stage>
+    );
+};
+
+const styles = StyleSheet.create({
+    stage: { paddingVertical: 8 },
+    disc: {
+        width: 112,
+        height: 112,
+        alignItems: "center",
+        justifyContent: "center",
+        marginBottom: 10,
+        borderRadius: 56
+    },
+    text: { maxWidth: 320 }
+});
+
+export default Message;
