@@ -1,4 +1,3 @@
-import { mat4, quat } from "gl-matrix";
 import { useLayoutEffect, useRef } from "react";
 
 import { toRadians } from "@/utils/angles.js";
@@ -13,7 +12,7 @@ import "./scene.css";
 
 // In hundredths of the view's height, so that the view needs no measuring.
 const FOCAL_LENGTH = `${50 / Math.tan(toRadians(VERTICAL_FOV_DEG / 2))}cqh`;
-const LENS = `perspective(${FOCAL_LENGTH}) translateZ(${FOCAL_LENGTH}) scaleY(-1)`;
+const VIEW = { "--focal-length": FOCAL_LENGTH, background: NIGHT_SKY };
 
 // One element for good, so that React skips it whenever the app renders the camera again.
 const SURROUNDINGS = (
@@ -24,24 +23,30 @@ const SURROUNDINGS = (
     </>
 );
 
-const cameraTransform = (attitude) =>
-    `${LENS} matrix3d(${mat4.fromQuat([], quat.conjugate([], attitude))})`;
+// The world turns against the phone, in the page's axes, whose y points down.
+const seenFrom = ([x, y, z, w]) =>
+    `${x} ${-y} ${z} ${2 * Math.atan2(Math.hypot(x, y, z), w)}rad`;
 
 /** What the back camera sees: live, or from the attitude given as `still`. */
 const Scene = ({ still, torch }) => {
-    const view = useRef(null);
+    const world = useRef(null);
 
     useLayoutEffect(() => {
-        const { style } = view.current;
-        const aim = (attitude) =>
-            style.setProperty("--camera", cameraTransform(attitude));
+        const { style } = world.current;
+        const aim = (attitude) => {
+            style.rotate = seenFrom(attitude);
+        };
         return still ? aim(still) : followHand(aim);
     }, [still]);
 
     return (
-        <div ref={view} aria-hidden className="scene" style={{ background: NIGHT_SKY }}>
-            {SURROUNDINGS}
-            <Leaflet sharp={Boolean(still)} />
+        <div aria-hidden className="scene" style={VIEW}>
+            <div className="scene-lens">
+                <div ref={world} className="scene-world">
+                    {SURROUNDINGS}
+                    <Leaflet sharp={Boolean(still)} />
+                </div>
+            </div>
             {torch && <div className="scene-beam" />}
         </div>
     );

@@ -27,6 +27,6 @@ export const planeProps = (place, [left, top, width, height], detail) => ({
     width: width * detail,
     height: height * detail,
     style: {
-        transform: `var(--camera) ${place} scaleY(-1) translate(${left}px, ${top}px) scale(${1 / detail})`
+        transform: `${place} scaleY(-1) translate(${left}px, ${top}px) scale(${1 / detail})`
     }
 });

@@ -1,9 +1,3 @@
-/* Not inherited, or each move would restyle every shape of every drawing. */
-@property --camera {
-    syntax: "*";
-    inherits: false;
-}
-
 .scene {
     position: absolute;
     inset: 0;
@@ -14,11 +8,23 @@
     user-select: none;
 }
 
-.scene > :is(svg, canvas) {
-    --camera: inherit;
+.scene-lens {
     position: absolute;
     top: 50%;
     left: 50%;
+    perspective: var(--focal-length);
+}
+
+/* Only hands its rotation down. Under preserve-3d, Chromium drops parts of the walls. */
+.scene-world {
+    display: contents;
+}
+
+.scene-world > * {
+    position: absolute;
+    translate: 0 0 var(--focal-length);
+    rotate: inherit;
+    scale: 1 -1;
     transform-origin: 0 0;
     will-change: transform;
 }
