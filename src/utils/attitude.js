@@ -1,55 +1,97 @@
 import { quat, vec3 } from "gl-matrix";
 
+import { toDegrees, toRadians } from "./angles.js";
+import { createSampleCheck } from "./motionSamples.js";
+import { azimuthOf, inPhone, inWorld } from "./sight.js";
+
 const UP = [0, 0, 1];
-const NO_TURN = [0, 0, 0, 1];
 
-const TILT_SETTLE_S = 2;
+// Long enough for the push and pull of a walk to cancel out.
+const TILT_SETTLE_S = 3;
+const BIAS_SETTLE_S = 60;
+// No bias leans the estimate this far. It is a jolt, and teaches nothing.
+const JOLT = toRadians(15);
+
+// Magnetometers report 15–40 ms behind gyroscopes.
+const FIELD_LAG_S = 0.025;
+
 const LONGEST_STEP_S = 0.5;
+const GYRO_WAIT_S = 0.2;
 
-const isVector = (vector) => Boolean(vector) && Number.isFinite(vec3.length(vector));
-
-const hasDirection = (vector) => isVector(vector) && vec3.length(vector) > 0;
-
-const turnByRate = (attitude, rate, seconds) => {
-    const axis = vec3.normalize([], rate);
-    const turn = quat.setAxisAngle([], axis, vec3.length(rate) * seconds);
-    quat.normalize(attitude, quat.multiply(attitude, attitude, turn));
+/** Turns an attitude about a vector of the phone, by `scale` radians per unit of length. */
+const turn = (attitude, vector, scale) => {
+    const axis = vec3.normalize([], vector);
+    const rotation = quat.setAxisAngle([], axis, vec3.length(vector) * scale);
+    quat.normalize(attitude, quat.multiply(attitude, attitude, rotation));
 };
 
-const pullUpright = (attitude, accel, share) => {
-    const up = vec3.normalize([], vec3.transformQuat([], accel, attitude));
-    const pull = quat.slerp([], NO_TURN, quat.rotationTo([], up, UP), share);
-    quat.normalize(attitude, quat.multiply(attitude, pull, attitude));
+/** The turn that would make the measured gravity vertical. */
+const leanOf = (attitude, accel) => {
+    const [x, y, z] = inWorld(accel, attitude);
+    const angle = Math.atan2(Math.hypot(x, y), z);
+    const side = Math.atan2(y, x);
+    return inPhone([angle * Math.sin(side), -angle * Math.cos(side), 0], attitude);
 };
 
-const faceField = (attitude, field) => {
-    const [east, north] = vec3.transformQuat([], field, attitude);
-    quat.multiply(attitude, quat.setAxisAngle([], UP, Math.atan2(east, north)), attitude);
-};
+/** The field as it is by now, in a phone that is turning. */
+const caughtUp = ({ field, gyro }) =>
+    gyro ? vec3.scaleAndAdd([], field, vec3.cross([], field, gyro), FIELD_LAG_S) : field;
 
-/** Follows the rotation from phone to world. */
+/**
+ * Follows the rotation from the phone to a level world. While the gyroscope carries it the
+ * field plays no part, so no magnet can turn it, and that world's y need not be north.
+ * `update(sample)` gives null for a sample that is no use, or else
+ * - `attitude`, and the `field` in that world (null if there is none),
+ * - the `seconds` since the last step, and whether the gyroscope `carried` this one,
+ * - `unseenDeg`, how much turning may have been missed between the two samples.
+ */
 export const createAttitudeFilter = () => {
-    const attitude = [...NO_TURN];
-    let lastT = -Infinity;
+    const check = createSampleCheck();
+    const attitude = [0, 0, 0, 1];
+    const bias = [0, 0, 0];
+    let last = { t: -Infinity, gyro: null, field: [0, 1, 0] };
+    let carriedS = 0;
 
-    const update = ({ t, accel, gyro, field }) => {
-        const seconds = (t - lastT) / 1000;
-        if (!Number.isFinite(t) || seconds <= 0 || !hasDirection(accel)) return null;
-        if (!isVector(gyro) && !hasDirection(field)) return null;
-        lastT = t;
+    const followGyro = ({ accel, gyro }, seconds) => {
+        turn(attitude, vec3.subtract([], gyro, bias), seconds);
+        carriedS += seconds;
 
-        const carried = isVector(gyro) && seconds <= LONGEST_STEP_S;
-        if (carried) turnByRate(attitude, gyro, seconds);
-        const turning = carried && hasDirection(gyro);
-        pullUpright(attitude, accel, turning ? seconds / TILT_SETTLE_S : 1);
-        if (!carried && hasDirection(field)) faceField(attitude, field);
+        // A plain average at first, so that a shaky start is soon forgotten.
+        const share = seconds / Math.min(carriedS + seconds, TILT_SETTLE_S);
+        const lean = leanOf(attitude, accel);
+        turn(attitude, lean, share);
+        if (carriedS > TILT_SETTLE_S && vec3.length(lean) < JOLT) {
+            vec3.scaleAndAdd(bias, bias, lean, -share / BIAS_SETTLE_S);
+        }
+    };
 
-        return {
-            attitude: [...attitude],
-            field: hasDirection(field) ? vec3.transformQuat([], field, attitude) : null,
-            seconds: Math.min(seconds, LONGEST_STEP_S),
-            carried
-        };
+    const followField = ({ accel, field }) => {
+        carriedS = 0;
+        turn(attitude, leanOf(attitude, accel), 1);
+        if (!field) return;
+        const slipDeg = azimuthOf(inWorld(field, attitude)) - azimuthOf(last.field);
+        turn(attitude, inPhone(UP, attitude), toRadians(slipDeg));
+    };
+
+    const update = (raw) => {
+        const sample = check(raw);
+        const { t, accel, gyro } = sample;
+        if (t === null || !accel || !(gyro || sample.field)) return null;
+
+        // After a long gap, or a jump of the clock either way, it starts afresh.
+        const isFresh = Math.abs(t - last.t) > LONGEST_STEP_S * 1000;
+        const seconds = isFresh ? LONGEST_STEP_S : (t - last.t) / 1000;
+        if (seconds <= 0 || (last.gyro && !gyro && seconds < GYRO_WAIT_S)) return null;
+
+        const carried = gyro !== null && !isFresh;
+        if (carried) followGyro(sample, seconds);
+        else followField(sample);
+
+        const field = sample.field && inWorld(caughtUp(sample), attitude);
+        const rateChange = gyro && last.gyro ? vec3.distance(gyro, last.gyro) : 0;
+        const unseenDeg = toDegrees(rateChange * seconds) / 2;
+        last = { t, gyro, field: field ?? last.field };
+        return { attitude: [...attitude], field, seconds, carried, unseenDeg };
     };
 
     return { update };

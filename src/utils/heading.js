@@ -1,34 +1,37 @@
-import { vec3 } from "gl-matrix";
-
 import { turnBetween, wrapDegrees } from "./angles.js";
 import { createAttitudeFilter } from "./attitude.js";
-import { isWithin } from "./numbers.js";
-import { azimuthOf, sightAzimuth } from "./sight.js";
+import { createAccuracyGrader } from "./headingAccuracy.js";
+import { createNorthFinder } from "./north.js";
+import { sightAzimuth } from "./sight.js";
+import { createBriefHold, smoothingShare } from "./steadying.js";
 
-const ALPHA = 0.15;
-const ALPHA_HZ = 50;
-const NORTH_SETTLE_S = 8;
-const EARTH_UT = { min: 22, max: 67 };
-
-/** Turns motion samples into `{ deg, accuracy }`, or null while there is no heading. */
+/**
+ * Turns motion samples into a magnetic heading. `update({ t, accel, gyro, field }, sight)`
+ * gives `{ deg, accuracy }`, or null while there is no heading. Units are ms, m/s², rad/s
+ * and µT; `gyro` and `field` may be null; `sight` is `"dial"` or `"camera"`.
+ */
 export const createHeadingTracker = () => {
     const filter = createAttitudeFilter();
-    let north = 0;
+    const finder = createNorthFinder();
+    const grader = createAccuracyGrader();
+    const hold = createBriefHold();
     let reading = null;
+
+    const read = ({ attitude, seconds }, { northDeg, stray }, sight) => {
+        const target = sightAzimuth(attitude, sight) - northDeg;
+        const from = reading?.deg ?? target;
+        return {
+            deg: wrapDegrees(from + smoothingShare(seconds) * turnBetween(from, target)),
+            accuracy: grader.update(stray, seconds)
+        };
+    };
 
     const update = (sample, sight) => {
         const step = filter.update(sample);
-        if (!step?.field) return reading;
-
-        const pull = step.carried ? step.seconds / NORTH_SETTLE_S : 1;
-        north += pull * turnBetween(north, azimuthOf(step.field));
-        const target = sightAzimuth(step.attitude, sight) - north;
-        const from = reading?.deg ?? target;
-        const share = 1 - (1 - ALPHA) ** (step.seconds * ALPHA_HZ);
-        reading = {
-            deg: wrapDegrees(from + share * turnBetween(from, target)),
-            accuracy: isWithin(vec3.length(step.field), EARTH_UT) ? 3 : 0
-        };
+        const north = step && finder.update(step);
+        const next = hold(north && read(step, north, sight), sample.t);
+        if (reading && !next) grader.distrust();
+        reading = next;
         return reading;
     };
 

@@ -1,4 +1,4 @@
-import { vec3 } from "gl-matrix";
+import { quat, vec3 } from "gl-matrix";
 
 import { toDegrees } from "./angles.js";
 import { clamp } from "./numbers.js";
@@ -10,6 +10,13 @@ const CAMERA = [0, 0, -1];
 const TOP_EDGE_HANDOVER_DEG = { min: 45, max: 75 };
 const CAMERA_HANDOVER_DEG = { min: 80, max: 88 };
 
+/** A vector of the phone, in the world's axes. */
+export const inWorld = (vector, attitude) => vec3.transformQuat([], vector, attitude);
+
+/** A vector of the world, in the phone's axes. */
+export const inPhone = (vector, attitude) =>
+    inWorld(vector, quat.conjugate([], attitude));
+
 /** How far a vector of the world points clockwise from north, from −180° to 180°. */
 export const azimuthOf = (vector) => toDegrees(Math.atan2(vector[0], vector[1]));
 
@@ -18,7 +25,7 @@ export const elevationOf = (vector) =>
     toDegrees(Math.atan2(vector[2], Math.hypot(vector[0], vector[1])));
 
 /** Where the back camera looks, as a unit vector of the world. */
-export const cameraAxis = (attitude) => vec3.transformQuat([], CAMERA, attitude);
+export const cameraAxis = (attitude) => inWorld(CAMERA, attitude);
 
 const handOver = (from, to, degrees, span) =>
     vec3.lerp([], from, to, (clamp(degrees, span) - span.min) / (span.max - span.min));
@@ -29,10 +36,12 @@ const handOver = (from, to, degrees, span) =>
  * the way ahead in the picture when the camera looks straight down or up.
  */
 export const sightAzimuth = (attitude, sight) => {
-    const top = vec3.transformQuat([], TOP_EDGE, attitude);
+    const top = inWorld(TOP_EDGE, attitude);
     const camera = cameraAxis(attitude);
     if (sight === "dial") {
-        return azimuthOf(handOver(top, camera, elevationOf(top), TOP_EDGE_HANDOVER_DEG));
+        // Tipped past upright, the top edge comes down again, but behind the user.
+        const raised = elevationOf(top) + Math.max(0, elevationOf(camera)) / 2;
+        return azimuthOf(handOver(top, camera, raised, TOP_EDGE_HANDOVER_DEG));
     }
 
     const ahead = vec3.scale([], top, -camera[2]);
