@@ -12,9 +12,6 @@ const BIAS_SETTLE_S = 60;
 // No bias leans the estimate this far. It is a jolt, and teaches nothing.
 const JOLT = toRadians(15);
 
-// Magnetometers report 15–40 ms behind gyroscopes.
-const FIELD_LAG_S = 0.025;
-
 const LONGEST_STEP_S = 0.5;
 const GYRO_WAIT_S = 0.2;
 
@@ -33,17 +30,13 @@ const leanOf = (attitude, accel) => {
     return inPhone([angle * Math.sin(side), -angle * Math.cos(side), 0], attitude);
 };
 
-/** The field as it is by now, in a phone that is turning. */
-const caughtUp = ({ field, gyro }) =>
-    gyro ? vec3.scaleAndAdd([], field, vec3.cross([], field, gyro), FIELD_LAG_S) : field;
-
 /**
  * Follows the rotation from the phone to a level world. While the gyroscope carries it the
  * field plays no part, so no magnet can turn it, and that world's y need not be north.
  * `update(sample)` gives null for a sample that is no use, or else
  * - `attitude`, and the `field` in that world (null if there is none),
  * - the `seconds` since the last step, and whether the gyroscope `carried` this one,
- * - `unseenDeg`, how much turning may have been missed between the two samples.
+ * - `degPerS`, how fast it turns, and `unseenDeg`, how far it may have between samples.
  */
 export const createAttitudeFilter = () => {
     const check = createSampleCheck();
@@ -87,11 +80,12 @@ export const createAttitudeFilter = () => {
         if (carried) followGyro(sample, seconds);
         else followField(sample);
 
-        const field = sample.field && inWorld(caughtUp(sample), attitude);
+        const field = sample.field && inWorld(sample.field, attitude);
+        const degPerS = gyro ? toDegrees(vec3.length(gyro)) : 0;
         const rateChange = gyro && last.gyro ? vec3.distance(gyro, last.gyro) : 0;
         const unseenDeg = toDegrees(rateChange * seconds) / 2;
         last = { t, gyro, field: field ?? last.field };
-        return { attitude: [...attitude], field, seconds, carried, unseenDeg };
+        return { attitude: [...attitude], field, seconds, carried, degPerS, unseenDeg };
     };
 
     return { update };

@@ -7,7 +7,7 @@ import { couldBeEarths } from "./usualField.js";
 const STEADY_WITHIN = 0.1;
 const MISS_TOLERANCE_DEG = 4;
 const CLEAR_LEAD = 1;
-const LEAD_SETTLE_S = 1;
+const LEAD_SETTLE_S = 4;
 
 const TRIAL_S = 20;
 // A young estimate may have been born in a disturbance, so its rival is heard sooner.

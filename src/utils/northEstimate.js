@@ -12,6 +12,9 @@ const DRIFT_WANDER_PER_ROOT_S = 0.01;
 
 // Wide, because north itself may be the one that is wrong.
 const AZIMUTH_TOLERANCE_DEG = 45;
+// Magnetometers run 15–40 ms behind gyroscopes, so they mislead during a quick turn.
+const TURN_TOLERANCE_DEG_PER_S = 90;
+
 const UNKNOWN_VARIANCE = 1e8;
 
 /**
@@ -60,7 +63,10 @@ export const createNorthEstimate = () => {
         northDeg ??= fieldDeg;
         const missDeg = turnBetween(northDeg, fieldDeg);
         const stray = usualField.update(step.field, step.seconds);
-        const doubt = stray ** 2 + missDeg ** 2 / (AZIMUTH_TOLERANCE_DEG ** 2 + variance);
+        const doubt =
+            stray ** 2 +
+            (step.degPerS / TURN_TOLERANCE_DEG_PER_S) ** 2 +
+            missDeg ** 2 / (AZIMUTH_TOLERANCE_DEG ** 2 + variance);
         correct(missDeg, (Math.exp(-doubt / 2) * step.seconds) / FIELD_ERROR_LASTS_S);
         return { northDeg, missDeg, stray };
     };

@@ -11,8 +11,8 @@ export const createBriefHold = () => {
     return (result, t) => {
         missed = result ? 0 : missed + 1;
         // Samples are counted too, because it may be the clock that is broken.
-        const isStale =
-            missed > LONGEST_HOLD.samples || Math.abs(t - last.t) > LONGEST_HOLD.ms;
+        const waitedMs = Number.isFinite(t) ? Math.abs(t - last.t) : 0;
+        const isStale = missed > LONGEST_HOLD.samples || waitedMs > LONGEST_HOLD.ms;
         if (result || isStale) last = { result, t };
         return last.result;
     };
