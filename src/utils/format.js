@@ -6,7 +6,8 @@ export const formatNumber = (value, decimals = 0) => {
     return value < 0 && Number(digits) > 0 ? `−${digits}` : digits;
 };
 
-export const formatAngle = (degrees) => `${formatNumber(degrees, 1)}°`;
+export const formatAngle = (degrees) =>
+    `${formatNumber(degrees, Math.abs(degrees) < 100 ? 1 : 0)}°`;
 
 /** A speed to one decimal place, or two where that would read as nothing. */
 export const formatMbps = (mbps) => formatNumber(mbps, mbps < 0.1 ? 2 : 1);

@@ -39,7 +39,7 @@ const Dialog = ({ title, text, onClose, children }) => {
                     alwaysBounceVertical={false}
                     contentContainerStyle={styles.content}
                 >
-                    <Text role="heading" variant="title">
+                    <Text role="heading" aria-level={1} variant="title">
                         {title}
                     </Text>
                     <Text muted aria-live="polite">

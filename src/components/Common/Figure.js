@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 import { fonts } from "@/theme";
 import { NO_VALUE } from "@/utils/format";
@@ -15,7 +15,6 @@ const Figure = ({ value, unit, spoken, variant = "hero", unitColor, ...props }) 
         role={spoken && "img"}
         aria-label={spoken}
         numberOfLines={1}
-        adjustsFontSizeToFit
         // Already larger than any enlarged text.
         allowFontScaling={false}
         {...props}
@@ -36,7 +35,12 @@ const Figure = ({ value, unit, spoken, variant = "hero", unitColor, ...props }) 
 );
 
 const styles = StyleSheet.create({
-    unit: { fontFamily: fonts.regular, letterSpacing: 0 },
+    unit: {
+        fontFamily: fonts.regular,
+        letterSpacing: 0,
+        // A browser would add the unit's own line to the figure's, and phones would not.
+        ...Platform.select({ web: { lineHeight: 0 } })
+    },
     hero: { fontSize: 22 },
     figure: { fontSize: 17 }
 });

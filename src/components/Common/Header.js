@@ -10,7 +10,13 @@ const goBack = () => (router.canGoBack() ? router.back() : router.replace("/"));
 const Header = ({ title, children }) => (
     <Column style={styles.header}>
         <IconButton icon="chevron-left" size={30} label="Back" onPress={goBack} />
-        <Text role="heading" variant="title" style={styles.title}>
+        <Text
+            role="heading"
+            aria-level={1}
+            variant="title"
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}
+        >
             {title}
         </Text>
         {children}

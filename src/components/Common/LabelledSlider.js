@@ -11,7 +11,16 @@ import Text from "./Text";
  * A slider with its name, value and ends. `onSlide` hears every value, and `onSettle` only
  * the one that is let go, which is the one to save.
  */
-const LabelledSlider = ({ label, value, range, step, format, onSlide, onSettle }) => {
+const LabelledSlider = ({
+    label,
+    note,
+    value,
+    range,
+    step,
+    format,
+    onSlide,
+    onSettle
+}) => {
     const [dragged, setDragged] = useState(null);
     const shown = dragged ?? value;
 
@@ -31,7 +40,7 @@ const LabelledSlider = ({ label, value, range, step, format, onSlide, onSettle }
     return (
         <View>
             <Row aria-hidden>
-                <Text muted>{label}</Text>
+                <Text muted>{note ? `${label} · ${note}` : label}</Text>
                 <Text variant="heading">{format(shown)}</Text>
             </Row>
             <View style={styles.track}>

@@ -31,7 +31,7 @@ const ListRow = ({
 
 const styles = StyleSheet.create({
     row: { minHeight: 54, flexDirection: "row", alignItems: "center", gap: sizes.gap },
-    words: { flex: 1, paddingVertical: 11 }
+    words: { flex: 1, minWidth: "45%", paddingVertical: 11 }
 });
 
 export default ListRow;

@@ -5,6 +5,7 @@ import { faded } from "@/theme";
 
 import Icon from "./Icon";
 import ListRow from "./ListRow";
+import Square from "./Square";
 import Stage from "./Stage";
 import Text from "./Text";
 
@@ -25,9 +26,13 @@ const Message = ({ icon, title, text, compact }) => {
 
     return (
         <Stage role="status" style={styles.stage}>
-            <View style={[styles.disc, { backgroundColor: faded(tint, 0.13) }]}>
-                <Icon name={icon} size={52} color={tint} />
-            </View>
+            <Square min={64} max={112} style={styles.room}>
+                {(side) => (
+                    <View style={[styles.disc, { backgroundColor: faded(tint, 0.13) }]}>
+                        <Icon name={icon} size={0.46 * side} color={tint} />
+                    </View>
+                )}
+            </Square>
             <Text centred variant="title">
                 {title}
             </Text>
@@ -40,12 +45,12 @@ const Message = ({ icon, title, text, compact }) => {
 
 const styles = StyleSheet.create({
     stage: { paddingVertical: 8 },
+    room: { marginBottom: 8 },
     disc: {
-        width: 112,
-        height: 112,
+        width: "100%",
+        height: "100%",
         alignItems: "center",
         justifyContent: "center",
-        marginBottom: 10,
         borderRadius: 56
     },
     text: { maxWidth: 320 }

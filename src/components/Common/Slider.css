@@ -4,7 +4,12 @@
     margin: 0;
     background: linear-gradient(to right, var(--filled) var(--stop), var(--empty) 0)
         center / 100% 5px no-repeat;
+    outline: none;
     cursor: pointer;
+}
+
+.slider:focus-visible {
+    --ring: 0 0 0 4px var(--filled);
 }
 
 /* A browser drops any rule that names another's thumb, so these cannot be joined. */
@@ -14,6 +19,7 @@
     height: 26px;
     border-radius: 50%;
     background: var(--thumb);
+    box-shadow: var(--ring, none);
 }
 
 .slider::-moz-range-thumb {
@@ -22,4 +28,5 @@
     border: 0;
     border-radius: 50%;
     background: var(--thumb);
+    box-shadow: var(--ring, none);
 }

@@ -18,14 +18,15 @@ const StatCard = ({ label, aside, ...figure }) => (
                 </Text>
             )}
         </Row>
-        <Figure variant="figure" {...figure} />
+        <Figure variant="figure" style={styles.figure} {...figure} />
     </Card>
 );
 
 const styles = StyleSheet.create({
-    // A long figure may run on to the card's right edge.
+    // On a small phone, "−22.5°" needs all the room up to the card's right edge.
     card: { flex: 1, alignSelf: "stretch", paddingVertical: 12, paddingRight: 0 },
-    labels: { paddingRight: 16 }
+    labels: { paddingRight: 16 },
+    figure: { fontSize: 40 }
 });
 
 export default StatCard;

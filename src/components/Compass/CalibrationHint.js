@@ -5,15 +5,22 @@ import Svg, { Path, Rect } from "react-native-svg";
 import Text from "@/components/Common/Text";
 import { colors } from "@/theme";
 
-const LOOPS = "M30 18C20 0 2 4 2 18S20 36 30 18 58 4 58 18 40 36 30 18";
-const ARROWHEADS = "M16 2l-5 4.5 5 4M43 2.5l5 4-5 4.5";
+const LOOPS = "M27 18C18 4 2 4 2 18S18 32 27 18 52 4 52 18 36 32 27 18";
+const ARROWHEAD = "M15 3l-5 4.5 5 4.5";
 
 const CalibrationHint = () => (
     <View style={styles.hint}>
-        <Svg aria-hidden width={60} height={36} fill="none" strokeWidth={1.6}>
-            <Path d={LOOPS + ARROWHEADS} stroke={colors.fair} strokeLinecap="round" />
+        <Svg
+            aria-hidden
+            width={60}
+            height={36}
+            fill="none"
+            strokeWidth={1.6}
+            style={styles.picture}
+        >
+            <Path d={LOOPS + ARROWHEAD} stroke={colors.fair} strokeLinecap="round" />
             <Rect
-                x={24}
+                x={46}
                 y={8}
                 width={12}
                 height={20}
@@ -33,6 +40,7 @@ const CalibrationHint = () => (
 
 const styles = StyleSheet.create({
     hint: { flexDirection: "row", alignItems: "center", gap: 10 },
+    picture: { flexShrink: 0 },
     words: { flexShrink: 1 }
 });
 

@@ -32,8 +32,9 @@ const Compass = () => {
     const isHolding = bearingDeg !== null;
     const instrument = { headingDeg, bearingDeg, hasHeading };
 
+    const advice = <BearingAdvice readings={readings} bearingDeg={bearingDeg} />;
     const view = isAr && (
-        <Picture top={230} bottom={400}>
+        <Picture top={230} bottom={330}>
             {camera.isOpen && <Preview {...camera.events} />}
             <Icon name="crosshairs" size={48} />
         </Picture>
@@ -41,12 +42,20 @@ const Compass = () => {
 
     return (
         <Screen backdrop={view}>
-            {isAr && <Tape {...instrument} />}
-            <Stage style={[styles.stage, isAr && styles.low]}>
-                <HeadingReadout readings={readings} isOverPicture={isAr} />
-                {!isAr && <Dial {...instrument} />}
-                <BearingAdvice readings={readings} bearingDeg={bearingDeg} />
-            </Stage>
+            {isAr ? (
+                <Stage style={styles.stage}>
+                    <Tape {...instrument} />
+                    {advice}
+                    <Stage />
+                    <HeadingReadout isOverPicture readings={readings} />
+                </Stage>
+            ) : (
+                <Stage style={styles.stage}>
+                    <HeadingReadout readings={readings} />
+                    <Dial {...instrument} />
+                    {advice}
+                </Stage>
+            )}
             {wantsAr && camera.isBlocked && (
                 <Card style={styles.note}>
                     <CameraNotice
@@ -70,7 +79,7 @@ const Compass = () => {
                     <Button
                         icon={isAr ? "camera" : "camera-outline"}
                         label="AR"
-                        checked={wantsAr}
+                        checked={isAr}
                         onPress={() => setWantsAr(!wantsAr)}
                     />
                 )}
@@ -81,7 +90,6 @@ const Compass = () => {
 
 const styles = StyleSheet.create({
     stage: { gap: 4 },
-    low: { justifyContent: "flex-end" },
     note: { paddingTop: 4 }
 });
 

@@ -70,6 +70,7 @@ const Tape = ({ headingDeg, bearingDeg, hasHeading }) => {
 
 const styles = StyleSheet.create({
     tape: {
+        alignSelf: "stretch",
         alignItems: "center",
         gap: 4,
         marginHorizontal: -sizes.gutter,

@@ -3,7 +3,7 @@ import Message from "@/components/Common/Message";
 import PermissionNotice from "@/components/Common/PermissionNotice";
 
 const REASONS = {
-    camera: "The torch is part of the camera, so Tenfold needs the camera to switch it on. It takes no pictures.",
+    camera: "The torch is part of the camera, and can’t be switched on without it. No picture is taken.",
     microphone:
         "Tenfold listens for the beat. Nothing is recorded, and nothing leaves your phone."
 };

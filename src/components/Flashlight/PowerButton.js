@@ -10,15 +10,17 @@ import { useFeedback } from "@/hooks/useFeedback";
 import { colors, tints } from "@/theme";
 
 import Halo from "./Halo";
-import { MODE_NAMES } from "./modes";
 
 const LIT = ["#FFE29A", tints.flashlight];
 const DARK = [colors.raised, colors.card];
 
-const statusOf = (mode, isOn) =>
-    isOn && mode === "sos"
-        ? "Signalling SOS"
-        : `${MODE_NAMES[mode]} is ${isOn ? "on" : "off"}`;
+const STATUSES = {
+    torch: { on: "Torch is on", off: "Torch is off" },
+    strobe: { on: "Strobe is on", off: "Strobe is off" },
+    sos: { on: "Signalling SOS", off: "SOS is off" },
+    music: { on: "Flashing to the beat", off: "Music light is off" },
+    screen: { off: "Screen light is off" }
+};
 
 const PowerButton = ({ mode, isOn, onPress }) => {
     const feedback = useFeedback();
@@ -57,7 +59,7 @@ const PowerButton = ({ mode, isOn, onPress }) => {
             </Square>
             <View aria-live="polite">
                 <Text centred variant="title">
-                    {statusOf(mode, isOn)}
+                    {STATUSES[mode][isOn ? "on" : "off"]}
                 </Text>
                 <Text aria-hidden centred muted>
                     Tap to switch {isOn ? "off" : "on"}

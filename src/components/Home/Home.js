@@ -18,7 +18,7 @@ const Home = () => {
     const header = (
         <Column style={styles.header}>
             <View style={styles.name}>
-                <Text role="heading" variant="brand">
+                <Text role="heading" aria-level={1} variant="brand">
                     Tenfold
                 </Text>
                 <Text muted variant="caption">

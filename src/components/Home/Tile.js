@@ -49,8 +49,9 @@ const styles = StyleSheet.create({
     tile: {
         flexGrow: 1,
         flexBasis: "40%",
+        // As tall as a greyed tile needs, so that every row is alike.
+        minHeight: 120,
         justifyContent: "space-between",
-        gap: 8,
         padding: 14,
         paddingRight: 4,
         borderRadius: sizes.radius,

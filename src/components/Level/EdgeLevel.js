@@ -28,7 +28,7 @@ const EdgeLevel = ({ side, readings, bubble, color }) => {
 };
 
 const styles = StyleSheet.create({
-    level: { alignItems: "center", gap: 22 }
+    level: { alignItems: "center", gap: 20 }
 });
 
 export default EdgeLevel;

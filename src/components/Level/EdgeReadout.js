@@ -13,7 +13,7 @@ const angleOf = (reading) => (reading ? Math.abs(reading.x) : undefined);
 const detailOf = (reading) =>
     reading
         ? `Slope ${formatSlope(reading.x)} · Lean ${formatAngle(Math.abs(reading.lean))}`
-        : "No reading while the phone lies flat";
+        : "The phone is lying flat";
 
 const EdgeReadout = ({ readings, color }) => {
     const degrees = useReadout(readings, angleOf);
@@ -28,7 +28,7 @@ const EdgeReadout = ({ readings, color }) => {
                 value={degrees === undefined ? null : formatAngle(degrees)}
                 spoken={spoken}
             />
-            <Text aria-hidden centred muted>
+            <Text aria-hidden centred muted maxFontSizeMultiplier={1.3}>
                 {detail}
             </Text>
         </View>

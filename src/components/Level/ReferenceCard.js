@@ -14,7 +14,7 @@ import { SIDE_WORDS } from "./words";
 const describe = ({ side, rollDeg, pitchDeg }) =>
     isEdge(side)
         ? `${formatAngle(Math.abs(rollDeg))} ${SIDE_WORDS[side]}`
-        : `X ${formatAngle(rollDeg)}, Y ${formatAngle(pitchDeg)}, ${SIDE_WORDS[side]}`;
+        : `X ${formatAngle(rollDeg)}, Y ${formatAngle(pitchDeg)}`;
 
 /** Says what zero means. It is always there, so locking a reference moves nothing. */
 const ReferenceCard = ({ reference, side }) => {

@@ -36,7 +36,8 @@ const ZoomControl = ({ zoom, isFrozen, hasFailed }) => {
             </View>
             <Card>
                 <LabelledSlider
-                    label={isFrozen ? "Zoom · frozen" : "Zoom"}
+                    label="Zoom"
+                    note={isFrozen && "frozen"}
                     value={shown}
                     range={ZOOM}
                     step={0.1}

@@ -58,6 +58,7 @@ const ReactionPad = () => {
 const styles = StyleSheet.create({
     pad: {
         flexGrow: 1,
+        minHeight: 260,
         alignItems: "center",
         justifyContent: "center",
         padding: sizes.gap,

@@ -11,7 +11,7 @@ const FACES = {
     idle: {
         icon: "lightning-bolt",
         title: "Tap to start",
-        text: "Then tap again as soon as this turns green"
+        text: "Then tap again when it turns green"
     },
     waiting: {
         icon: "dots-horizontal",

@@ -7,7 +7,7 @@ const POINTS = { A: 170, B: 282 };
 
 /** A phone above a floor, aimed at two points. */
 const AimPicture = () => (
-    <Svg aria-hidden width="100%" height={118} viewBox="0 0 318 118">
+    <Svg aria-hidden width="100%" height={104} viewBox="0 0 318 118">
         <Path d={`M10 ${FLOOR}H308`} stroke={colors.line} strokeWidth={2} />
         <Path
             d={`M44 42V${FLOOR}M56 28L${POINTS.A} ${FLOOR}M56 28L${POINTS.B} ${FLOOR}`}

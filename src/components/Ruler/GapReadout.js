@@ -18,12 +18,14 @@ const GapReadout = ({ gap, unit, isHalfDone }) => {
                 </>
             ) : (
                 <>
-                    <Text centred variant="title">
+                    <Text centred variant="title" maxFontSizeMultiplier={1.5}>
                         {isHalfDone
                             ? "Now aim at the other end"
                             : "Aim at one end of the gap"}
                     </Text>
-                    <Text centred>Turn the phone without moving it.</Text>
+                    <Text centred maxFontSizeMultiplier={1.5}>
+                        Turn the phone without moving it.
+                    </Text>
                 </>
             )}
         </View>

@@ -57,7 +57,7 @@ const Marks = ({ places }) => {
     );
 };
 
-const outlined = { boxShadow: `0 0 0 1px ${faded(colors.background, 0.5)}` };
+const outlined = { boxShadow: `0 0 0 1.5px ${faded(colors.background, 0.7)}` };
 
 const styles = StyleSheet.create({
     centred: { alignItems: "center", justifyContent: "center" },

@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     test: { gap: sizes.gap },
     gauge: { height: 280, marginTop: sizes.gutter },
     // In the open foot of the gauge.
-    remark: { alignItems: "center", marginTop: -52, marginBottom: sizes.gap }
+    remark: { alignItems: "center", marginTop: -44, marginBottom: 4 }
 });
 
 export default SpeedTest;

@@ -5,7 +5,7 @@ const FAILURES = new Map([
     ["network", "the connection was lost"],
     ["serverBusy", "the server is busy, try later"],
     ["httpError", "the server had a problem"],
-    ["badResponse", "the download was blocked or cut short"]
+    ["badResponse", "blocked or cut short"]
 ]);
 
 /** A saved speed test in a few plain words. */
