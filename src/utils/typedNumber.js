@@ -18,7 +18,7 @@ const toAscii = (text) =>
  */
 export const readTypedNumber = (text, range, unit = "") => {
     const bare = toAscii(text)
-        .replace(/[\s'’]/g, "")
+        .replace(/[\s'’٬]/g, "")
         .replace(new RegExp(`${unit}$`, "i"), "");
 
     const meanings = [PLAIN.exec(bare), WITH_THOUSANDS.exec(bare)]
