@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useState } from "react";
 import { useDispatch } from "react-redux";
 
 import { speedResultAdded } from "@/state/speedResultsSlice";
@@ -9,7 +9,6 @@ import { useFeed } from "./useFeed";
 import { useWhileLive } from "./useLifecycle";
 
 const IDLE = { status: "idle" };
-const RUNNING = { status: "running" };
 const OFFLINE = { status: "offline" };
 
 /**
@@ -23,35 +22,38 @@ export const useSpeedTest = () => {
     const dispatch = useDispatch();
     const progress = useFeed();
     const [outcome, setOutcome] = useState(IDLE);
-    const cancelRef = useRef(null);
+    const { run } = outcome;
 
-    const stop = useCallback(() => cancelRef.current?.(), []);
-    useWhileLive(useCallback(() => stop, [stop]));
+    const perform = useCallback(() => {
+        const measure = async () => {
+            const stopped = new Promise((resolve) =>
+                run.signal.addEventListener("abort", resolve)
+            );
+            // iOS can take seconds to say whether it is online, and Stop must not wait.
+            const isOffline = await Promise.race([network.isOffline(), stopped]);
+            if (run.signal.aborted) return IDLE;
+            if (isOffline) return OFFLINE;
 
-    const start = async () => {
-        // iOS can take seconds to say whether it is online, and Stop must work meanwhile.
-        let isCancelled = false;
-        cancelRef.current = () => {
-            isCancelled = true;
-            setOutcome(IDLE);
+            const test = startSpeedTest({
+                target: speedTarget,
+                get: network.get,
+                onProgress: progress.publish
+            });
+            stopped.then(test.cancel);
+            const result = await test.finished;
+            dispatch(speedResultAdded(result));
+            return result;
         };
+
+        if (!run.signal.aborted) measure().then(setOutcome);
+        return () => run.abort();
+    }, [run, network, speedTarget, progress, dispatch]);
+    useWhileLive(perform, Boolean(run));
+
+    const start = () => {
         progress.publish(null);
-        setOutcome(RUNNING);
-
-        const isOffline = await network.isOffline();
-        if (isCancelled) return;
-        if (isOffline) return setOutcome(OFFLINE);
-
-        const test = startSpeedTest({
-            target: speedTarget,
-            get: network.get,
-            onProgress: progress.publish
-        });
-        cancelRef.current = test.cancel;
-        const result = await test.finished;
-        dispatch(speedResultAdded(result));
-        setOutcome(result);
+        setOutcome({ status: "running", run: new AbortController() });
     };
 
-    return { outcome, isRunning: outcome === RUNNING, progress, start, stop };
+    return { outcome, isRunning: Boolean(run), progress, start, stop: () => run.abort() };
 };

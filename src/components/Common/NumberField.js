@@ -49,7 +49,7 @@ const NumberField = ({ label, hint, unit, range, value, resetTo, onChange, onDon
                 ]}
             >
                 <TextInput
-                    aria-label={`${label} in ${unit}`}
+                    aria-label={`${label} (${unit})`}
                     aria-invalid={isWrong}
                     autoFocus={Boolean(onDone)}
                     selectTextOnFocus

@@ -29,6 +29,7 @@ const Lens = ({ camera }) => {
         <Picture bottom={110}>
             <HighContrast enabled={isHighContrast}>
                 <Animated.View
+                    testID="magnified"
                     collapsable={false}
                     onLayout={onLayout}
                     style={[StyleSheet.absoluteFill, style]}
