@@ -25,6 +25,8 @@ const onPlatform = (platform) => ({
 });
 
 export default {
+    // With a cold cache, a test that loads the app waits for Babel to transform all of it.
+    testTimeout: 180_000,
     projects: [
         {
             ...shared,

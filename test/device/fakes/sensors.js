@@ -17,10 +17,10 @@ const fakeSensor = (name, members) => {
         }),
         isRunning: () => sensor.module.listenerCount(event) > 0,
         send: (reading) => {
-            const elapsedMs = performance.now() - sentAt;
+            const elapsedMs = Date.now() - sentAt;
             const due = IS_ANDROID ? elapsedMs > intervalMs : elapsedMs >= intervalMs;
             if (!sensor.present || !due) return;
-            sentAt = performance.now();
+            sentAt = Date.now();
             sensor.module.emit(event, reading);
         }
     };
