@@ -25,17 +25,30 @@ export const formatGap = ({ distanceM, marginM }, unit) => {
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-const startOfDay = (date) => new Date(date).setHours(0, 0, 0, 0);
+const getStartOfDay = (date) => new Date(date).setHours(0, 0, 0, 0);
 
-/** "Today, 14:02", "Yesterday, 20:15" or "4 Jan, 09:41", as the phone writes them. */
-export const formatMoment = (isoTime, now = new Date()) => {
-    const date = new Date(isoTime);
-    // Rounded, because a day is an hour longer or shorter when the clocks change.
-    const daysAgo = Math.round((startOfDay(now) - startOfDay(date)) / DAY_MS);
-    const year = date.getFullYear() === now.getFullYear() ? undefined : "numeric";
-    const day =
-        ["Today", "Yesterday"][daysAgo] ??
-        date.toLocaleDateString(undefined, { day: "numeric", month: "short", year });
+/**
+ * Returns a function that formats an ISO time as "Today, 14:02" or "4 Jan, 09:41", in the
+ * locale and time zone current at creation. Reuse it: `Intl` formats are slow to construct.
+ */
+export const createTimestampFormatter = () => {
+    const createFormat = (options) => new Intl.DateTimeFormat(undefined, options);
+    const timeFormat = createFormat({ hour: "numeric", minute: "2-digit" });
+    const shortDateFormat = createFormat({ day: "numeric", month: "short" });
+    const fullDateFormat = createFormat({
+        day: "numeric",
+        month: "short",
+        year: "numeric"
+    });
 
-    return `${day}, ${date.toLocaleTimeString(undefined, { hour: "numeric", minute: "2-digit" })}`;
+    return (isoTime, now = new Date()) => {
+        const date = new Date(isoTime);
+        // Rounded, because a day has 23 or 25 hours at a daylight saving transition.
+        const daysAgo = Math.round((getStartOfDay(now) - getStartOfDay(date)) / DAY_MS);
+        const isCurrentYear = date.getFullYear() === now.getFullYear();
+        const dateFormat = isCurrentYear ? shortDateFormat : fullDateFormat;
+        const day = ["Today", "Yesterday"][daysAgo] ?? dateFormat.format(date);
+
+        return `${day}, ${timeFormat.format(date)}`;
+    };
 };

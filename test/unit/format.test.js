@@ -1,4 +1,9 @@
-import { formatAngle, formatGap, formatMbps, formatMoment } from "@/utils/format";
+import {
+    createTimestampFormatter,
+    formatAngle,
+    formatGap,
+    formatMbps
+} from "@/utils/format";
 
 test("angles have a true minus, and zero has none", () => {
     expect([-0.04, -1, 12.35001, -120.4].map(formatAngle)).toEqual([
@@ -19,12 +24,23 @@ test("a gap has one decimal in cm and two in m, and its margin is rounded up", (
     expect(formatGap(gap, "m")).toEqual({ distance: "0.31", margin: "0.04" });
 });
 
-test("days are counted by the calendar, and another year is named", () => {
+describe("createTimestampFormatter, at 00:05 on 7 January 2027", () => {
     const now = new Date(2027, 0, 7, 0, 5);
-    const at = (...parts) => formatMoment(new Date(...parts).toISOString(), now);
+    const formatDate = (date) => createTimestampFormatter()(date.toISOString(), now);
 
-    expect(at(2027, 0, 7, 0, 1)).toMatch(/^Today, /);
-    expect(at(2027, 0, 6, 23, 59)).toMatch(/^Yesterday, /);
-    expect(at(2027, 0, 5, 23, 59)).not.toMatch(/day|2027/);
-    expect(at(2026, 11, 30)).toContain("2026");
+    test("labels a time since midnight as Today", () => {
+        expect(formatDate(new Date(2027, 0, 7, 0, 1))).toMatch(/^Today, /);
+    });
+
+    test("labels a time before midnight as Yesterday", () => {
+        expect(formatDate(new Date(2027, 0, 6, 23, 59))).toMatch(/^Yesterday, /);
+    });
+
+    test("formats an earlier day of the current year as a date without the year", () => {
+        expect(formatDate(new Date(2027, 0, 5, 23, 59))).not.toMatch(/day|2027/);
+    });
+
+    test("includes the year when it is not the current year", () => {
+        expect(formatDate(new Date(2026, 11, 30))).toContain("2026");
+    });
 });

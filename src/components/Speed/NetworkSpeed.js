@@ -12,6 +12,7 @@ import Text from "@/components/Common/Text";
 import TextButton from "@/components/Common/TextButton";
 import { speedResultsCleared } from "@/state/speedResultsSlice";
 import { sizes } from "@/theme";
+import { createTimestampFormatter } from "@/utils/format";
 
 import ResultRow from "./ResultRow";
 import SpeedTest from "./SpeedTest";
@@ -20,6 +21,7 @@ const NetworkSpeed = () => {
     const dispatch = useDispatch();
     const results = useSelector((state) => state.speedResults);
     const [isConfirming, setConfirming] = useState(false);
+    const [formatTimestamp] = useState(createTimestampFormatter);
 
     const confirmation = isConfirming && (
         <Confirm
@@ -63,11 +65,13 @@ const NetworkSpeed = () => {
                 renderItem={({ item, index }) => (
                     <ResultRow
                         result={item}
+                        formatTimestamp={formatTimestamp}
                         isFirst={index === 0}
                         isLast={index === results.length - 1}
                     />
                 )}
                 initialNumToRender={6}
+                maxToRenderPerBatch={3}
                 windowSize={5}
                 contentContainerStyle={styles.list}
             />

@@ -7,15 +7,14 @@ import IconButton from "@/components/Common/IconButton";
 import ListRow from "@/components/Common/ListRow";
 import { speedResultDeleted } from "@/state/speedResultsSlice";
 import { colors, sizes } from "@/theme";
-import { formatMoment } from "@/utils/format";
 
 import { summaryOf } from "./summary";
 
 /** One past test. The list is virtualised, so each row draws its own part of the card. */
-const ResultRow = ({ result, isFirst, isLast }) => {
+const ResultRow = ({ result, formatTimestamp, isFirst, isLast }) => {
     const dispatch = useDispatch();
     const summary = summaryOf(result);
-    const moment = formatMoment(result.startedAt);
+    const timestamp = formatTimestamp(result.startedAt);
 
     return (
         <Column>
@@ -23,13 +22,13 @@ const ResultRow = ({ result, isFirst, isLast }) => {
                 {!isFirst && <View style={styles.rule} />}
                 <ListRow
                     title={summary}
-                    detail={moment}
+                    detail={timestamp}
                     color={result.status === "failed" && colors.poor}
                 >
                     <IconButton
                         icon="trash-can-outline"
                         color={colors.muted}
-                        label={`Delete ${summary}, ${moment}`}
+                        label={`Delete ${summary}, ${timestamp}`}
                         onPress={() => dispatch(speedResultDeleted(result.id))}
                         style={styles.delete}
                     />
