@@ -40,7 +40,7 @@ export const createSoundMeter = () => {
         if (bars.length > BAR_COUNT) bars.shift();
     };
 
-    /** @returns {boolean} Whether a new bar is complete. */
+    /** @returns {boolean} Whether the result of `read` may have changed. */
     const hear = (buffer) => {
         let hasNewBar = false;
         for (const { power, peak } of windowsIn(buffer)) {
@@ -51,18 +51,24 @@ export const createSoundMeter = () => {
                 hasNewBar = true;
             }
         }
-        return hasNewBar;
+        return hasNewBar || bars.length === 0;
     };
 
     const resetPeak = () => {
         peakDb = null;
     };
 
+    // Before the first bar is complete, its partial value halves the initial latency.
+    const getCurrentDb = () => {
+        if (bars.length > 0) return bars.at(-1);
+        return barPowers.length > 0 ? toDecibels(mean(barPowers)) : null;
+    };
+
     /** Levels are kept untrimmed, so a new trim moves the history and the peak too. */
     const read = (trimDb = 0) => {
         const shown = (db) => (db === null ? null : clamp(db + trimDb, SOUND_DB));
         return {
-            db: shown(bars.at(-1) ?? null),
+            db: shown(getCurrentDb()),
             peakDb: shown(peakDb),
             bars: bars.map(shown),
             isClipping: msSinceClipping < CLIPPING_HOLD_MS

@@ -28,11 +28,23 @@ test.each([
     expect(meterAfter(wave(sampleAt)).read().db).toEqual(about(db));
 });
 
-test("there is no reading until a bar is complete, and hearing says when", () => {
+test("there is no reading before the first buffer", () => {
+    expect(createSoundMeter().read()).toEqual({
+        db: null,
+        peakDb: null,
+        bars: [],
+        isClipping: false
+    });
+});
+
+test("the first 100 ms buffer gives a level before it gives a bar", () => {
+    expect(meterAfter(note(100, 60)).read()).toMatchObject({ db: about(60), bars: [] });
+});
+
+test("a change is reported for the first buffer, then once per 200 ms bar", () => {
     const meter = createSoundMeter();
-    expect(meter.hear(note(100, 60))).toBe(false);
-    expect(meter.read()).toEqual({ db: null, peakDb: null, bars: [], isClipping: false });
-    expect(meter.hear(note(100, 60))).toBe(true);
+    const buffers = buffersOf(note(600, 60), 100);
+    expect(buffers.map(meter.hear)).toEqual([true, true, false, true, false, true]);
 });
 
 test("the chart holds the last 10 s, and the peak outlives it", () => {
