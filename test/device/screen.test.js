@@ -31,6 +31,13 @@ test("backgrounding restores 0.3, and coming back brightens again", async () => 
     expect(await brightness()).toBe(1);
 });
 
+test("losing focus restores the brightness on iOS only", async () => {
+    device.screen.floodlight();
+    await wait();
+    app.cover();
+    expect(await brightness()).toBe(IS_ANDROID ? 1 : 0.3);
+});
+
 test("a quick off and on does not take full brightness for the user's", async () => {
     const stopFirst = device.screen.floodlight();
     await wait();

@@ -29,9 +29,15 @@ const dim = async () => {
     restoreBrightness = null;
 };
 
+const ENABLED_STATES = Platform.select({
+    // The brightness is system-wide, and cannot be restored from the background.
+    ios: ["active"],
+    // Hiding the navigation bar raises a system notice, which takes the window's focus.
+    android: ["active", "interrupted"]
+});
+
 const update = () => {
-    // iOS brightens the whole system, and once in the background it is too late to undo.
-    const lit = holders.size > 0 && lifecycle.current() === "active";
+    const lit = holders.size > 0 && ENABLED_STATES.includes(lifecycle.current());
     StatusBar.setHidden(lit, "fade");
     if (Platform.OS === "android") NavigationBar.setHidden(lit);
     inTurn(lit ? brighten : dim);
