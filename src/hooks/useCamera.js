@@ -9,23 +9,23 @@ import { usePermission } from "./usePermission";
  */
 export const useCamera = (isNeeded = true) => {
     const permission = usePermission("camera", isNeeded);
-    const [status, setStatus] = useState("closed");
+    const [isLive, setLive] = useState(false);
+    const [status, setStatus] = useState("starting");
+    // Reset during render: a stop and start in one batch do not remount the preview.
+    if (!isLive && status !== "starting") setStatus("starting");
 
-    const open = useCallback(() => {
-        setStatus("starting");
-        return () => setStatus("closed");
+    const startCamera = useCallback(() => {
+        setLive(true);
+        return () => setLive(false);
     }, []);
-    useWhileLive(open, isNeeded && permission.isGranted);
-
-    // An event can arrive just after closing, and must not reopen the camera.
-    const report = (next) => () => setStatus((now) => (now === "closed" ? now : next));
+    useWhileLive(startCamera, isNeeded && permission.isGranted);
 
     return {
         permission,
-        isOpen: status === "starting" || status === "ready",
+        isOpen: isLive && status !== "failed",
         isReady: status === "ready",
         isBlocked: permission.isWithheld || status === "failed",
-        retry: report("starting"),
-        events: { onReady: report("ready"), onError: report("failed") }
+        retry: () => setStatus("starting"),
+        events: { onReady: () => setStatus("ready"), onError: () => setStatus("failed") }
     };
 };

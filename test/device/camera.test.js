@@ -1,9 +1,11 @@
 import { IS_ANDROID } from "./fakes/native";
 import { launch, wait } from "./launch";
 
-let camera, Frame, HighContrast, Preview, Torch, act, fireEvent, render, handlers;
+let appState, camera;
+let Frame, HighContrast, Preview, Torch, act, fireEvent, render, handlers;
 beforeEach(() => {
     const phone = launch();
+    appState = phone.app;
     camera = phone.camera;
     ({ Frame, HighContrast, Preview, Torch } = phone.device.camera);
     // Loaded after the launch, to share its copy of React.
@@ -20,6 +22,22 @@ describe("the torch", () => {
         rerender(<Torch on={false} />);
         expect(camera.lit).toBe(false);
         rerender(<Torch on />);
+        expect(camera.lit).toBe(true);
+    });
+
+    test("turns off on Android's pause event, without waiting for an unmount", () => {
+        render(<Torch on />);
+        act(camera.open);
+        appState.leave();
+        // iOS stops the capture session itself, which the fake does not model.
+        expect(camera.lit).toBe(!IS_ANDROID);
+    });
+
+    test("turns on again if it is still mounted when the app resumes", () => {
+        render(<Torch on />);
+        act(camera.open);
+        appState.leave();
+        act(appState.comeBack);
         expect(camera.lit).toBe(true);
     });
 

@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from "react-native";
 
 import { captureFrame } from "./captureFrame";
 import { useCameraStatus } from "./useCameraStatus";
+import { usePauseInBackground } from "./usePauseInBackground";
 
 // Android defaults to the sensor's largest picture, which can be too big to draw.
 const STILL_SIZE = Platform.select({ android: "4032x3024" });
@@ -15,6 +16,7 @@ const Preview = ({ ref, torch = false, torchOnly = false, onReady, onError }) =>
     const heldAs = useRef("portrait");
     const [status, setStatus] = useCameraStatus({ onReady, onError });
     const ready = status === "ready";
+    usePauseInBackground(camera);
 
     useImperativeHandle(ref, () => ({
         capture: async () => {

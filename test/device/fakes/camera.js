@@ -32,6 +32,11 @@ export const fakeCamera = (permissions, { Component }) => {
         takePicture = (options) =>
             take(IS_ANDROID ? options : { ...options, pictureRef: false });
         takePictureRef = take;
+        // Android unbinds the camera. iOS only freezes the preview layer.
+        pausePreview = async () => {
+            if (IS_ANDROID) opened = camera.lit = false;
+        };
+        resumePreview = async () => camera.open();
         componentDidMount() {
             view = this;
         }
