@@ -1,4 +1,9 @@
-import { AndroidConfig, withAndroidManifest, withInfoPlist } from "expo/config-plugins";
+import {
+    AndroidConfig,
+    withAndroidManifest,
+    withInfoPlist,
+    withPlugins
+} from "expo/config-plugins";
 
 // On iOS, Expo's "portrait" includes upside down.
 const neverUpsideDown = (mod) => {
@@ -13,8 +18,20 @@ const neverMirrored = (mod) => {
     return mod;
 };
 
+// Android 16 otherwise ignores the portrait lock on screens of 600 dp or wider.
+const keepOrientationLock = (mod) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    const name = "android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY";
+    application.property = [{ $: { "android:name": name, "android:value": "true" } }];
+    return mod;
+};
+
 /** Keeps the screen's top and left where the sensors have them. */
 const withFixedAxes = (config) =>
-    withAndroidManifest(withInfoPlist(config, neverUpsideDown), neverMirrored);
+    withPlugins(config, [
+        [withInfoPlist, neverUpsideDown],
+        [withAndroidManifest, neverMirrored],
+        [withAndroidManifest, keepOrientationLock]
+    ]);
 
 export default withFixedAxes;

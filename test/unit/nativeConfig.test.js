@@ -78,6 +78,14 @@ describe("identity", () => {
         ]);
     });
 
+    test("keeps the portrait lock on large Android 16 screens", () => {
+        expect(application.property.map(({ $ }) => $)).toContainEqual({
+            "android:name":
+                "android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY",
+            "android:value": "true"
+        });
+    });
+
     test("starts dark on Android", () => {
         const colours = android.colors.resources.color.map(({ $, _ }) => [$.name, _]);
         expect(Object.fromEntries(colours)).toMatchObject({
