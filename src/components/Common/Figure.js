@@ -38,8 +38,8 @@ const styles = StyleSheet.create({
     unit: {
         fontFamily: fonts.regular,
         letterSpacing: 0,
-        // A browser would add the unit's own line to the figure's, and phones would not.
-        ...Platform.select({ web: { lineHeight: 0 } })
+        // Must not change the figure's line box: native text inherits it, CSS needs 0.
+        lineHeight: Platform.OS === "web" ? 0 : undefined
     },
     hero: { fontSize: 22 },
     figure: { fontSize: 17 }

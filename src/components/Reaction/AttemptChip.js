@@ -1,9 +1,14 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import Text from "@/components/Common/Text";
 import { colors, tints } from "@/theme";
+import { clamp } from "@/utils/numbers";
+
+const COLUMN_COUNT = { min: 2, max: 4 };
 
 const AttemptChip = ({ ms, falseStart, isBest }) => {
+    const { fontScale } = useWindowDimensions();
+    const columnCount = clamp(Math.round(COLUMN_COUNT.max / fontScale), COLUMN_COUNT);
     const label = falseStart ? "Too soon" : `${ms} ms`;
 
     return (
@@ -11,7 +16,7 @@ const AttemptChip = ({ ms, falseStart, isBest }) => {
             accessible
             role="listitem"
             aria-label={isBest ? `${label}, personal best` : label}
-            style={styles.cell}
+            style={[styles.cell, { minWidth: `${Math.floor(100 / columnCount)}%` }]}
         >
             <View style={[styles.chip, isBest && styles.best]}>
                 <Text
@@ -26,7 +31,7 @@ const AttemptChip = ({ ms, falseStart, isBest }) => {
 };
 
 const styles = StyleSheet.create({
-    cell: { minWidth: "25%", padding: 3 },
+    cell: { padding: 3 },
     chip: {
         alignItems: "center",
         paddingVertical: 5,

@@ -68,7 +68,8 @@ const TiltEstimate = () => {
 };
 
 const styles = StyleSheet.create({
-    units: { flexGrow: 1 }
+    // Without a basis, Yoga sizes a parent of growing children to the full row.
+    units: { flexGrow: 1, flexBasis: "40%" }
 });
 
 export default TiltEstimate;

@@ -32,12 +32,14 @@ const SoundBars = ({ readings, style }) => {
                         <Stop offset={1} stopColor={tints.sound} />
                     </LinearGradient>
                 </Defs>
-                <Path
-                    d={bars.map(barOf).join("")}
-                    stroke="url(#ageing)"
-                    strokeWidth={thickness}
-                    strokeLinecap="round"
-                />
+                {bars.length > 0 && (
+                    <Path
+                        d={bars.map(barOf).join("")}
+                        stroke="url(#ageing)"
+                        strokeWidth={thickness}
+                        strokeLinecap="round"
+                    />
+                )}
                 {peakDb !== null && (
                     <Path
                         d={`M0 ${yOf(peakDb).toFixed(1)}H${width}`}
