@@ -88,7 +88,7 @@ const GpsCard = ({ exists, permission, unit }) => {
 };
 
 const styles = StyleSheet.create({
-    card: { flexGrow: 1, minHeight: 176, paddingBottom: 0, overflow: "hidden" }
+    card: { flexGrow: 1, minHeight: 176, paddingBottom: 0 }
 });
 
 export default GpsCard;

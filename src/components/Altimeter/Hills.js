@@ -25,7 +25,17 @@ const Hills = () => (
 );
 
 const styles = StyleSheet.create({
-    room: { flexGrow: 1, minHeight: 8, marginHorizontal: -sizes.padding },
+    room: {
+        flexGrow: 1,
+        minHeight: sizes.radius,
+        marginTop: -12,
+        marginHorizontal: -sizes.padding,
+        // Clipped here, because `overflow` on the labelled card hides its text from TalkBack.
+        overflow: "hidden",
+        borderBottomLeftRadius: sizes.radius,
+        borderBottomRightRadius: sizes.radius,
+        pointerEvents: "none"
+    },
     hills: {
         position: "absolute",
         bottom: 0,

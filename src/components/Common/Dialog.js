@@ -2,6 +2,7 @@ import { useEffect, useRef } from "react";
 import { BackHandler, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { colors, faded, sizes } from "@/theme";
 
 import Text from "./Text";
@@ -9,6 +10,7 @@ import Text from "./Text";
 /** A question or a short task, for a screen's `overlay`. Back and Escape close it. */
 const Dialog = ({ title, text, onClose, children }) => {
     const sheetRef = useRef(null);
+    useAnnouncement(`${title}\n${text}`);
 
     useEffect(() => {
         sheetRef.current.focus();

@@ -17,6 +17,7 @@ const LabelledSlider = ({
     value,
     range,
     step,
+    accessibilityStep = step,
     format,
     onSlide,
     onSettle
@@ -50,6 +51,7 @@ const LabelledSlider = ({
                     valueText={format(shown)}
                     range={range}
                     step={step}
+                    accessibilityStep={accessibilityStep}
                     onSlide={slide}
                     onSettle={settle}
                 />

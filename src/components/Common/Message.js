@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTool } from "@/hooks/useTool";
 import { faded } from "@/theme";
 
@@ -12,6 +13,8 @@ import Text from "./Text";
 /** Says why there is nothing to show. It fills the screen's middle unless `compact`. */
 const Message = ({ icon, title, text, compact }) => {
     const { tint } = useTool();
+    useAnnouncement(`${title}\n${text}`);
+
     if (compact) {
         return (
             <ListRow

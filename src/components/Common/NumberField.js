@@ -1,6 +1,7 @@
 import { useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { Platform, StyleSheet, TextInput, View } from "react-native";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTool } from "@/hooks/useTool";
 import { colors, fonts, sizes } from "@/theme";
 import { readTypedNumber } from "@/utils/typedNumber";
@@ -19,7 +20,15 @@ const NumberField = ({ label, hint, unit, range, value, resetTo, onChange, onDon
     const isWrong = edit?.number === null;
     // Half a number is no mistake, so the message turns red only once typing has ended.
     const alarm = isWrong && !isFocused && colors.poor;
+    const inputText = edit?.text ?? String(value);
+    const errorMessage = `Enter a number from ${range.min} to ${range.max} ${unit}.`;
+    useAnnouncement(alarm && errorMessage);
 
+    const handleFocus = ({ currentTarget }) => {
+        setFocused(true);
+        // iOS applies `selectTextOnFocus` only to an imperative `focus()` call.
+        if (Platform.OS === "ios") currentTarget.setSelection(0, inputText.length);
+    };
     const type = (text) => {
         const before = edit?.before ?? value;
         const number = readTypedNumber(text, range, unit);
@@ -56,9 +65,9 @@ const NumberField = ({ label, hint, unit, range, value, resetTo, onChange, onDon
                     inputMode="decimal"
                     enterKeyHint="done"
                     keyboardAppearance="dark"
-                    value={edit?.text ?? String(value)}
+                    value={inputText}
                     onChangeText={type}
-                    onFocus={() => setFocused(true)}
+                    onFocus={handleFocus}
                     onBlur={finish}
                     style={styles.input}
                 />
@@ -74,9 +83,7 @@ const NumberField = ({ label, hint, unit, range, value, resetTo, onChange, onDon
                 )}
             </View>
             <Text aria-live="polite" muted variant="caption" color={alarm}>
-                {isWrong
-                    ? `Enter a number from ${range.min} to ${range.max} ${unit}.`
-                    : hint}
+                {isWrong ? errorMessage : hint}
             </Text>
         </View>
     );

@@ -1,35 +1,61 @@
 import NativeSlider from "@react-native-community/slider";
 import { useRef } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useTool } from "@/hooks/useTool";
 import { colors, sizes } from "@/theme";
 
+const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
+
 /** Calls `onSlide` at every step, and `onSettle` with the value that is let go. */
-const Slider = ({ label, value, valueText, range, step, onSlide, onSettle }) => {
+const Slider = ({
+    label,
+    value,
+    valueText,
+    range,
+    step,
+    accessibilityStep,
+    onSlide,
+    onSettle
+}) => {
+    const { tint } = useTool();
     const isDragging = useRef(false);
 
+    const handleAccessibilityAction = ({ nativeEvent: { actionName } }) => {
+        if (actionName === "increment") onSettle(value + accessibilityStep);
+        if (actionName === "decrement") onSettle(value - accessibilityStep);
+    };
+
     return (
-        <NativeSlider
-            tapToSeek
+        // On iOS the library passes neither the label nor VoiceOver's actions to UISlider.
+        <View
+            accessible
+            accessibilityRole="adjustable"
             accessibilityLabel={label}
             accessibilityValue={{ text: valueText }}
-            value={value}
-            minimumValue={range.min}
-            maximumValue={range.max}
-            step={step}
-            onSlidingStart={() => (isDragging.current = true)}
-            // A screen reader moves the slider without a drag, and never lets go.
-            onValueChange={(next) => (isDragging.current ? onSlide : onSettle)(next)}
-            onSlidingComplete={(next) => {
-                isDragging.current = false;
-                onSettle(next);
-            }}
-            minimumTrackTintColor={useTool().tint}
-            maximumTrackTintColor={colors.faint}
-            thumbTintColor={colors.text}
-            style={styles.slider}
-        />
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={handleAccessibilityAction}
+        >
+            <NativeSlider
+                tapToSeek
+                importantForAccessibility="no-hide-descendants"
+                value={value}
+                minimumValue={range.min}
+                maximumValue={range.max}
+                step={step}
+                onSlidingStart={() => (isDragging.current = true)}
+                // A hardware keyboard changes the value with no start or complete event.
+                onValueChange={(next) => (isDragging.current ? onSlide : onSettle)(next)}
+                onSlidingComplete={(next) => {
+                    isDragging.current = false;
+                    onSettle(next);
+                }}
+                minimumTrackTintColor={tint}
+                maximumTrackTintColor={colors.faint}
+                thumbTintColor={colors.text}
+                style={styles.slider}
+            />
+        </View>
     );
 };
 

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import Figure from "@/components/Common/Figure";
 import Text from "@/components/Common/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useReadout, useSpoken } from "@/hooks/useFeed";
 import { tints } from "@/theme";
 import { directionOf } from "@/utils/compass";
@@ -15,6 +16,7 @@ const HeadingReadout = ({ readings, isOverPicture }) => {
     const deg = useReadout(readings, (reading) => reading.deg);
     const isDoubtful = useReadout(readings, (reading) => reading.isDoubtful);
     const spoken = useSpoken(readings, describe);
+    useAnnouncement(isDoubtful && "Low accuracy");
 
     return (
         <View style={styles.readout}>

@@ -4,6 +4,7 @@ import ListRow from "@/components/Common/ListRow";
 import Row from "@/components/Common/Row";
 import Text from "@/components/Common/Text";
 import TextButton from "@/components/Common/TextButton";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useLevelCalibration } from "@/hooks/useLevelCalibration";
 import { colors } from "@/theme";
 import { formatAngle } from "@/utils/format";
@@ -34,6 +35,7 @@ const correctionOf = ({ rollDeg, pitchDeg }) =>
 const Calibration = ({ onClose }) => {
     const { step, side, problem, isMeasuring, saved, measure, reset } =
         useLevelCalibration();
+    useAnnouncement(PROBLEMS[problem]);
     const corrections = Object.entries(saved).map(
         ([savedSide, offset]) => `${correctionOf(offset)} ${SIDE_WORDS[savedSide]}`
     );

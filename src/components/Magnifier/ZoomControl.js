@@ -6,6 +6,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import Badge from "@/components/Common/Badge";
 import Card from "@/components/Common/Card";
 import LabelledSlider from "@/components/Common/LabelledSlider";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { colors } from "@/theme";
 import { ZOOM } from "@/utils/limits";
 
@@ -28,11 +29,13 @@ const ZoomControl = ({ zoom, isFrozen, hasFailed }) => {
         zoom.set(next);
     };
     const hint = !isFrozen && shown >= SOFT_ZOOM && FREEZE_HINT;
+    const statusBadge = hasFailed ? FAILURE : hint;
+    useAnnouncement(statusBadge && statusBadge.label);
 
     return (
         <>
             <View role="status" style={styles.hint}>
-                <Badge {...(hasFailed ? FAILURE : hint)} />
+                <Badge {...statusBadge} />
             </View>
             <Card>
                 <LabelledSlider
@@ -41,6 +44,7 @@ const ZoomControl = ({ zoom, isFrozen, hasFailed }) => {
                     value={shown}
                     range={ZOOM}
                     step={0.1}
+                    accessibilityStep={0.5}
                     format={(times) => `${times.toFixed(1)}×`}
                     onSlide={slide}
                 />

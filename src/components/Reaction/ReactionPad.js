@@ -1,9 +1,10 @@
 import { useRef } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { Platform, Pressable, StyleSheet } from "react-native";
 
 import Figure from "@/components/Common/Figure";
 import Icon from "@/components/Common/Icon";
 import Text from "@/components/Common/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useReactionRound } from "@/hooks/useReactionRound";
 import { colors, sizes, tints } from "@/theme";
 import { touchTime } from "@/utils/reaction";
@@ -14,6 +15,8 @@ const ReactionPad = () => {
     const { round, isTiming, react, moveOn } = useReactionRound();
     const { icon, title, unit, text, fill = colors.card, ink, iconColor } = faceOf(round);
     const isCountedRef = useRef(false);
+    const label = `${title}${unit ? ` ${unit}` : ""}. ${text}`;
+    useAnnouncement(label, { isUrgent: round.phase === "go" });
 
     // A reaction counts when the finger lands. Everything else waits for it to lift.
     const pressIn = ({ nativeEvent, timeStamp }) => {
@@ -32,8 +35,8 @@ const ReactionPad = () => {
         <Pressable
             testID="reaction-pad"
             role="button"
-            aria-label={`${title}${unit ? ` ${unit}` : ""}. ${text}`}
-            aria-live="assertive"
+            aria-label={label}
+            aria-live={Platform.select({ web: "assertive" })}
             // The web would otherwise hold the touch back for 50 ms.
             delayPressIn={0}
             onPressIn={pressIn}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import Badge from "@/components/Common/Badge";
 import Tappable from "@/components/Common/Tappable";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useReadout } from "@/hooks/useFeed";
 import { colors } from "@/theme";
 import { surfacePoint } from "@/utils/ruler";
@@ -16,6 +17,7 @@ const AimArea = ({ aiming, heightM, markCount, onMark }) => {
     );
     const [hasMissed, setMissed] = useState(false);
     if (hasMissed && hasSurface) setMissed(false);
+    useAnnouncement(hasSurface ? "Surface found" : hasMissed && "No surface here");
 
     return (
         <View style={styles.area}>

@@ -2,12 +2,17 @@ import { StyleSheet, View } from "react-native";
 
 import Figure from "@/components/Common/Figure";
 import Text from "@/components/Common/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { colors } from "@/theme";
 import { formatGap } from "@/utils/format";
 
 /** The estimate, or how to get one. */
 const GapReadout = ({ gap, unit, isHalfDone }) => {
     const { distance, margin } = gap ? formatGap(gap, unit) : {};
+    const instruction = isHalfDone
+        ? "Now aim at the other end"
+        : "Aim at one end of the gap";
+    useAnnouncement(gap ? `About ${distance} ${unit}` : instruction);
 
     return (
         <View role="status" style={styles.readout}>
@@ -19,9 +24,7 @@ const GapReadout = ({ gap, unit, isHalfDone }) => {
             ) : (
                 <>
                     <Text centred variant="title" maxFontSizeMultiplier={1.5}>
-                        {isHalfDone
-                            ? "Now aim at the other end"
-                            : "Aim at one end of the gap"}
+                        {instruction}
                     </Text>
                     <Text centred maxFontSizeMultiplier={1.5}>
                         Turn the phone without moving it.

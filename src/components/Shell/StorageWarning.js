@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from "react-redux";
 import Column from "@/components/Common/Column";
 import IconButton from "@/components/Common/IconButton";
 import ListRow from "@/components/Common/ListRow";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { problemDismissed, selectStorageProblem } from "@/state/persistenceSlice";
 import { colors } from "@/theme";
 
@@ -22,6 +23,7 @@ const WORDS = {
 const StorageWarning = () => {
     const dispatch = useDispatch();
     const problem = useSelector(selectStorageProblem);
+    useAnnouncement(WORDS[problem]?.title);
     if (!problem) return null;
 
     return (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Badge from "@/components/Common/Badge";
 import Button from "@/components/Common/Button";
 import Text from "@/components/Common/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useDevice } from "@/hooks/useDevice";
 import { useSpeedTest } from "@/hooks/useSpeedTest";
 import { colors, sizes } from "@/theme";
@@ -26,6 +27,10 @@ const remarkOn = (outcome) =>
 const SpeedTest = () => {
     const { speedTarget } = useDevice();
     const { outcome, isRunning, progress, start, stop } = useSpeedTest();
+    const statusBadge = remarkOn(outcome);
+    useAnnouncement(
+        outcome.status === "complete" ? summaryOf(outcome) : statusBadge?.label
+    );
 
     return (
         <View style={styles.test}>
@@ -33,7 +38,7 @@ const SpeedTest = () => {
                 <SpeedGauge outcome={outcome} progress={progress} />
             </View>
             <View role="status" style={styles.remark}>
-                <Badge {...remarkOn(outcome)} />
+                <Badge {...statusBadge} />
             </View>
             <Button
                 primary={!isRunning}

@@ -47,7 +47,7 @@ const take = async (app, { tap, slide, value, answer, system: event, waitMs = 0 
     const isInFront = phone.device.lifecycle.current() === "active";
     if (tap && isInFront && app.find(tap)) await app.tap(tap);
     if (slide && isInFront && app.find(slide)) {
-        await app.send(slide, "rNCSliderValueChange", { nativeEvent: { value } });
+        await app.sendSliderEvent(slide, "rNCSliderValueChange", value);
     }
     if (answer) await happen(() => answerPrompt(answer));
     if (event) await happen(system[event]);

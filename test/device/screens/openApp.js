@@ -49,5 +49,18 @@ export const openApp = async (path) => {
         await happen(() => {});
     };
 
-    return { screen, layOut, find, send, tap: (label) => send(label, "press") };
+    const sendSliderEvent = async (label, eventName, value) => {
+        const nativeSlider = find(label).findByType("RNCSlider");
+        fireEvent(nativeSlider, eventName, { nativeEvent: { value } });
+        await happen(() => {});
+    };
+
+    return {
+        screen,
+        layOut,
+        find,
+        send,
+        sendSliderEvent,
+        tap: (label) => send(label, "press")
+    };
 };

@@ -14,13 +14,11 @@ const holdAt = (pose) => {
 // once here, from its native module up to its words.
 const USES = {
     Flashlight: {
-        use: async ({ tap, send }) => {
+        use: async ({ tap, sendSliderEvent }) => {
             await tap("Strobe");
             await tap("Continue");
             await happen(camera.open);
-            await send("Frequency", "rNCSliderSlidingComplete", {
-                nativeEvent: { value: 12.0000001 }
-            });
+            await sendSliderEvent("Frequency", "rNCSliderSlidingComplete", 12.0000001);
         },
         shows: "12 Hz"
     },
