@@ -1,6 +1,5 @@
-import { quat, vec3 } from "gl-matrix";
-
 import { toDegrees, toRadians } from "./angles.js";
+import { quat, vec3 } from "./glMatrix.cjs";
 import { createSampleCheck } from "./motionSamples.js";
 import { azimuthOf, inPhone, inWorld } from "./sight.js";
 

@@ -1,6 +1,5 @@
-import { vec3 } from "gl-matrix";
-
 import { toDegrees } from "./angles.js";
+import { vec3 } from "./glMatrix.cjs";
 import { isEdge, restingSide, tiltOf } from "./levelSides.js";
 import { mean } from "./numbers.js";
 import { meanUp, upOf } from "./steadyGravity.js";

@@ -1,6 +1,5 @@
-import { vec3 } from "gl-matrix";
-
 import { toDegrees } from "./angles.js";
+import { vec3 } from "./glMatrix.cjs";
 
 /**
  * The sides that a phone can rest on, with the way that is then up, in the phone's axes.

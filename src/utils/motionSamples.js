@@ -1,6 +1,5 @@
-import { vec3 } from "gl-matrix";
-
 import { toRadians } from "./angles.js";
+import { vec3 } from "./glMatrix.cjs";
 
 // Past the range of any phone's sensor, so only a glitch reads more.
 const MOST_ACCEL = 300;

@@ -1,5 +1,4 @@
-import { vec3 } from "gl-matrix";
-
+import { vec3 } from "./glMatrix.cjs";
 import { createNorthEstimate } from "./northEstimate.js";
 import { couldBeEarths } from "./usualField.js";
 

@@ -1,7 +1,6 @@
-import { quat, vec3 } from "gl-matrix";
-
 import { toRadians } from "./angles.js";
 import { createAttitudeFilter } from "./attitude.js";
+import { quat, vec3 } from "./glMatrix.cjs";
 import { gapMargin } from "./rulerMargin.js";
 import { cameraAxis, elevationOf, inPhone } from "./sight.js";
 import { createBriefHold, smoothingShare } from "./steadying.js";

@@ -1,6 +1,5 @@
-import { vec3 } from "gl-matrix";
-
 import { toRadians } from "./angles.js";
+import { vec3 } from "./glMatrix.cjs";
 
 // What a careful user is assumed to get wrong, as one standard deviation of each.
 const HEIGHT_ERROR = { share: 0.03, metres: 0.01 };

@@ -1,6 +1,5 @@
-import { quat, vec3 } from "gl-matrix";
-
 import { toDegrees } from "./angles.js";
+import { quat, vec3 } from "./glMatrix.cjs";
 import { clamp } from "./numbers.js";
 
 const TOP_EDGE = [0, 1, 0];

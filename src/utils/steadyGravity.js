@@ -1,6 +1,5 @@
-import { vec3 } from "gl-matrix";
-
 import { toRadians } from "./angles.js";
+import { vec3 } from "./glMatrix.cjs";
 
 const LONGEST_AVERAGE_MS = 1200;
 const NEWEST_SAMPLES = 5;

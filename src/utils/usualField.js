@@ -1,5 +1,4 @@
-import { vec3 } from "gl-matrix";
-
+import { vec3 } from "./glMatrix.cjs";
 import { isWithin, median } from "./numbers.js";
 import { elevationOf } from "./sight.js";
 
