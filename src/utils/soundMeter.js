@@ -29,18 +29,23 @@ export const createSoundMeter = () => {
     const windowsIn = createWindows();
     const bars = [];
     let barPowers = [];
+    let currentDb = null;
     let peakDb = null;
     let msSinceClipping = Infinity;
 
+    const updateLevel = () => {
+        currentDb = toDecibels(mean(barPowers));
+        peakDb = Math.max(peakDb ?? currentDb, currentDb);
+    };
+
     const finishBar = () => {
-        const db = toDecibels(mean(barPowers));
+        updateLevel();
         barPowers = [];
-        peakDb = Math.max(peakDb ?? db, db);
-        bars.push(db);
+        bars.push(currentDb);
         if (bars.length > BAR_COUNT) bars.shift();
     };
 
-    /** @returns {boolean} Whether the result of `read` may have changed. */
+    /** @returns {boolean} Whether `read` has a new level. */
     const hear = (buffer) => {
         let hasNewBar = false;
         for (const { power, peak } of windowsIn(buffer)) {
@@ -51,24 +56,21 @@ export const createSoundMeter = () => {
                 hasNewBar = true;
             }
         }
-        return hasNewBar || bars.length === 0;
+        // Reading the first bar before it is complete halves the initial latency.
+        const isFirstBarPartial = bars.length === 0 && barPowers.length > 0;
+        if (isFirstBarPartial) updateLevel();
+        return hasNewBar || isFirstBarPartial;
     };
 
     const resetPeak = () => {
         peakDb = null;
     };
 
-    // Before the first bar is complete, its partial value halves the initial latency.
-    const getCurrentDb = () => {
-        if (bars.length > 0) return bars.at(-1);
-        return barPowers.length > 0 ? toDecibels(mean(barPowers)) : null;
-    };
-
     /** Levels are kept untrimmed, so a new trim moves the history and the peak too. */
     const read = (trimDb = 0) => {
         const shown = (db) => (db === null ? null : clamp(db + trimDb, SOUND_DB));
         return {
-            db: shown(getCurrentDb()),
+            db: shown(currentDb),
             peakDb: shown(peakDb),
             bars: bars.map(shown),
             isClipping: msSinceClipping < CLIPPING_HOLD_MS

@@ -41,6 +41,10 @@ test("the first 100 ms buffer gives a level before it gives a bar", () => {
     expect(meterAfter(note(100, 60)).read()).toMatchObject({ db: about(60), bars: [] });
 });
 
+test("the peak includes the level shown for the first buffer", () => {
+    expect(meterAfter(note(100, 80), note(100, 50)).read().peakDb).toEqual(about(80));
+});
+
 test("a change is reported for the first buffer, then once per 200 ms bar", () => {
     const meter = createSoundMeter();
     const buffers = buffersOf(note(600, 60), 100);
