@@ -1,7 +1,7 @@
 import { REACTION_MS } from "./limits.js";
 import { isWithin } from "./numbers.js";
 
-export const WAIT_MS = { min: 1500, max: 5000 };
+const WAIT_MS = { min: 1500, max: 5000 };
 
 /** How old a touch can be. Any other timestamp is from some other clock. */
 const TOUCH_AGE_MS = { min: 0, max: 1000 };
