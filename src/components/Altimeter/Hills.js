@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     room: {
         flexGrow: 1,
         minHeight: sizes.radius,
-        marginTop: -12,
+        marginTop: -4,
         marginHorizontal: -sizes.padding,
         // Clipped here, because `overflow` on the labelled card hides its text from TalkBack.
         overflow: "hidden",
